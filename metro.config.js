@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const substitutes = require('./substitutes');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite's web build imports its WebAssembly as an asset.
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [config.resolver.blockList, /[\\/](crash-server|bench)[\\/]node_modules[\\/]/].flat();
+config.resolver.resolveRequest = (context, name, platform) => {
+  const substitute = substitutes.find(({ request }) => request.test(name));
+  return context.resolveRequest(context, substitute?.path ?? name, platform);
+};
+
+module.exports = config;

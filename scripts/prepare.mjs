@@ -1,0 +1,1 @@
+// Run by npm after an install in the checkout.

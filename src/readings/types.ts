@@ -1,0 +1,102 @@
+import type { Build, FileTexts, SnapshotRequest } from '@hardware/types';
+
+// Throughout, null means "not available".
+
+/** Mildest first, as Android numbers them. */
+export const THERMAL_LEVELS = ['none', 'light', 'moderate', 'severe', 'critical', 'emergency', 'shutdown'] as const;
+export type ThermalStatus = (typeof THERMAL_LEVELS)[number] | 'unknown';
+export type BatteryStatus = 'charging' | 'discharging' | 'full' | 'not_charging' | 'unknown';
+export type Plug = 'ac' | 'usb' | 'wireless' | 'dock' | 'none';
+export type BatteryHealth = 'good' | 'overheat' | 'dead' | 'over_voltage' | 'cold' | 'failure' | 'unknown';
+export type CpuSource = 'proc_stat' | 'idle_counters';
+
+/** What one look over the device found: its fixed facts, and what each tick must ask for. */
+export interface Survey {
+  build: Build;
+  files: FileTexts;
+  request: SnapshotRequest;
+}
+
+export interface Cluster {
+  cores: number[];
+  name: string | null;
+  minMHz: number | null;
+  maxMHz: number | null;
+}
+
+export interface Device {
+  manufacturer: string | null;
+  model: string | null;
+  osVersion: string | null;
+  apiLevel: number | null;
+  abi: string | null;
+  kernel: string | null;
+  screenWidthPx: number | null;
+  screenHeightPx: number | null;
+  densityDpi: number | null;
+  processorName: string | null;
+  coreCount: number | null;
+  /** The numbers of the present cores, in order. Per-core lists follow this order. */
+  cores: number[];
+  clusters: Cluster[];
+}
+
+export interface CoreReading {
+  online: boolean;
+  mhz: number | null;
+  percent: number | null;
+  approximate: boolean;
+}
+
+export interface Zone {
+  name: string;
+  tempC: number;
+}
+
+/** A snapshot with its meaning added. Every value is null or in range. */
+export interface Reading {
+  awakeMs: number;
+  takenAt: number | null;
+  elapsedMs: number | null;
+  bootCount: number | null;
+  screenOn: boolean | null;
+
+  /** Known from the first reading on, though `cpuPercent` needs two. */
+  cpuSource: CpuSource | null;
+  cpuPercent: number | null;
+  /** The figure rests on a guess: shown with "≈", and never the cause of an alert, a finding or a penalty. */
+  cpuApproximate: boolean;
+  cores: CoreReading[];
+
+  ramTotalBytes: number | null;
+  ramUsedBytes: number | null;
+  ramPercent: number | null;
+  swapTotalBytes: number | null;
+  swapUsedBytes: number | null;
+  lowMemory: boolean | null;
+
+  storageTotalBytes: number | null;
+  storageFreeBytes: number | null;
+  storageFreePercent: number | null;
+
+  batteryPercent: number | null;
+  batteryStatus: BatteryStatus;
+  plug: Plug | null;
+  batteryHealth: BatteryHealth;
+  voltageV: number | null;
+  batteryTempC: number | null;
+  /** Positive into the battery, as is `powerW`. */
+  currentMa: number | null;
+  powerW: number | null;
+  chargeMah: number | null;
+  /** An estimate of the full capacity. */
+  capacityMah: number | null;
+  cycleCount: number | null;
+  timeToFullMs: number | null;
+
+  chipTempC: number | null;
+  zones: Zone[];
+  thermalStatus: ThermalStatus;
+  /** From 0 upward; at 1 the phone throttles severely. */
+  thermalHeadroom: number | null;
+}
