@@ -1,0 +1,45 @@
+import type { BatteryHealth } from '@/readings/types';
+
+export type Status = 'normal' | 'elevated' | 'high';
+
+/** Half-open, on unrounded values: 89.5 % is elevated, and exactly 10 % free is not low. */
+export const BANDS = {
+  /** CPU and RAM, in percent. */
+  load: { elevated: 70, high: 90 },
+  /** The battery's temperature, in °C. */
+  temperature: { elevated: 40, high: 45 },
+  /** Percent free. */
+  storage: { low: 10 },
+} as const;
+
+function inBand(value: number | null, band: { elevated: number; high: number }): Status | null {
+  if (value === null) return null;
+  if (value >= band.high) return 'high';
+  return value >= band.elevated ? 'elevated' : 'normal';
+}
+
+export function loadStatus(percent: number): Status;
+export function loadStatus(percent: number | null): Status | null;
+export function loadStatus(percent: number | null) {
+  return inBand(percent, BANDS.load);
+}
+
+export function temperatureStatus(tempC: number): Status;
+export function temperatureStatus(tempC: number | null): Status | null;
+export function temperatureStatus(tempC: number | null) {
+  return inBand(tempC, BANDS.temperature);
+}
+
+/** Low storage is `high`: there is no band between. */
+export function storageStatus(freePercent: number): Status;
+export function storageStatus(freePercent: number | null): Status | null;
+export function storageStatus(freePercent: number | null) {
+  if (freePercent === null) return null;
+  return freePercent < BANDS.storage.low ? 'high' : 'normal';
+}
+
+/** Any fault the battery reports is `high`. */
+export function batteryStatus(health: BatteryHealth): Status | null {
+  if (health === 'unknown') return null;
+  return health === 'good' ? 'normal' : 'high';
+}
