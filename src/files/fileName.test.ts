@@ -2,7 +2,7 @@ import { fileStamp, safeFileName } from './fileName';
 
 test.each([
   ['history-2027-01-06.csv', 'history-2027-01-06.csv'],
-  ['../../SQLite/app.db', 'SQLite-..-app.db'],
+  ['../../SQLite/app.db', 'SQLite-app.db'],
   ['Pixel <b>8</b> 100%#?.json', 'Pixel-b-8-b-100-.json'],
   ['原神 テスト.csv', '原神-テスト.csv'],
   ['..', 'file'],
