@@ -1,0 +1,100 @@
+import type { Span } from '@/time';
+import type { Point, Series } from './series';
+import { unchanged, valueTicks, type Band, type ValueAxis } from './valueAxis';
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** A point in pixels. `y` is its mean, `top` its highest value and `bottom` its lowest. */
+export interface Mark {
+  x: number;
+  y: number;
+  top: number;
+  bottom: number;
+  point: Point;
+}
+
+/** One series in pixels. */
+export interface Trace {
+  marks: Mark[];
+  /** The marks again, split wherever the line breaks. */
+  runs: Mark[][];
+  /** The marks that are joined to no other. */
+  dots: Mark[];
+  stepped: boolean;
+}
+
+/** Everything in a chart but its time ticks, in pixels. */
+export interface Plot {
+  box: Box;
+  traces: Trace[];
+  /** Lowest first. */
+  ticks: { y: number; label: string }[];
+  bands: (Box & { status: Band['status'] })[];
+  /** Of the first series. */
+  charging: Box[];
+}
+
+interface PlotOptions {
+  series: readonly Series[];
+  span: Span;
+  axis: ValueAxis;
+  /** Where the data goes; labels lie outside it. */
+  box: Box;
+  /** The least room between two value ticks. */
+  tickGap?: number;
+}
+
+const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
+
+/** From a time to its x. Time runs left to right in every language. */
+export function timeScale({ from, to }: Span, box: Box): (at: number) => number {
+  const pixelsPerMs = box.width / Math.max(1, to - from);
+  return (at) => box.x + (at - from) * pixelsPerMs;
+}
+
+/** The strip of the box that a span takes, at least a pixel wide so that a short one still shows. */
+export function strip({ from, to }: Span, span: Span, box: Box): Box {
+  const xOf = timeScale(span, box);
+  const right = clamp(xOf(to), box.x + 1, box.x + box.width);
+  const x = clamp(xOf(from), box.x, right - 1);
+  return { ...box, x, width: right - x };
+}
+
+export function layOutPlot({ series, span, axis, box, tickGap = 32 }: PlotOptions): Plot {
+  const { toShown = unchanged, bands = [], stepped = false } = axis;
+  const ticks = valueTicks(series, axis, Math.floor(box.height / tickGap));
+  const high = ticks.at(-1)!;
+  const pixelsPerUnit = box.height / (high - ticks[0]!);
+  const yOfShown = (shown: number) => box.y + (high - shown) * pixelsPerUnit;
+  const yOf = (stored: number) => yOfShown(toShown(stored));
+  const edge = (stored: number) => clamp(yOf(stored), box.y, box.y + box.height);
+  const xOf = timeScale(span, box);
+
+  const trace = ({ points }: Series): Trace => {
+    const runs: Mark[][] = [];
+    let run: Mark[] | undefined;
+    const marks = points.map((point) => {
+      const x = xOf((point.from + point.to) / 2);
+      const mark = { x, y: yOf(point.mean), top: yOf(point.max), bottom: yOf(point.min), point };
+      if (run && point.joined) run.push(mark);
+      else runs.push((run = [mark]));
+      return mark;
+    });
+    return { marks, runs, dots: runs.filter(({ length }) => length === 1).flat(), stepped };
+  };
+
+  return {
+    box,
+    traces: series.map(trace),
+    ticks: ticks.map((shown) => ({ y: yOfShown(shown), label: axis.label(shown) })),
+    bands: bands
+      .map(({ status, from, to }) => ({ ...box, status, y: edge(to), height: edge(from) - edge(to) }))
+      .filter(({ height }) => height > 0),
+    charging: series[0]?.charging.map((charging) => strip(charging, span, box)) ?? [],
+  };
+}

@@ -1,0 +1,62 @@
+import type { Series } from './series';
+
+export interface Band {
+  status: 'elevated' | 'high';
+  /** In the stored unit; either may be infinite. */
+  from: number;
+  to: number;
+}
+
+/** How a quantity is laid out upwards. Apart from the bands, its numbers are in the unit that the user sees. */
+export interface ValueAxis {
+  /** From the stored unit to the shown one; linear and rising. */
+  toShown?: (stored: number) => number;
+  /** Values that are always in view, such as 0 and 100 for a percentage. */
+  include?: readonly number[];
+  /** The least that the axis spans, so that noise does not look like a swing. */
+  minSpan?: number;
+  /** The values are levels: ticks are whole numbers, and the line steps instead of sloping. */
+  stepped?: boolean;
+  bands?: readonly Band[];
+  /** The text beside a tick. */
+  label(shown: number): string;
+}
+
+export const unchanged = (value: number) => value;
+
+const ROUND_STEPS = [1, 2, 5];
+
+/** Round values in the shown unit, lowest first, that enclose every point in at most `maxSteps` steps. */
+export function valueTicks(series: readonly Series[], axis: ValueAxis, maxSteps: number): number[] {
+  const { toShown = unchanged, include = [], minSpan = 1, stepped } = axis;
+  let low = Math.min(...include);
+  let high = Math.max(...include);
+  for (const { points } of series) {
+    for (const { min, max } of points) {
+      low = Math.min(low, toShown(min));
+      high = Math.max(high, toShown(max));
+    }
+  }
+  if (low > high) low = high = 0;
+  if (high - low < minSpan) {
+    const centred = (low + high - minSpan) / 2;
+    low = low >= 0 ? Math.max(0, centred) : centred;
+    high = Math.max(high, low + minSpan);
+  }
+  // Values on both sides of zero take two steps, however long the steps are.
+  return enclose(low, high, Math.max(2, maxSteps), stepped ? 1 : 0);
+}
+
+function enclose(low: number, high: number, maxSteps: number, minStep: number): number[] {
+  for (let power = Math.floor(Math.log10(Math.max(minStep, (high - low) / maxSteps))); ; power++) {
+    // Quarters are round too, as long as they are whole numbers.
+    for (const digit of power > 0 ? [1, 2, 2.5, 5] : ROUND_STEPS) {
+      const step = digit * 10 ** power;
+      const first = Math.floor(low / step + 1e-9);
+      const steps = Math.ceil(high / step - 1e-9) - first;
+      if (steps <= maxSteps) {
+        return Array.from({ length: steps + 1 }, (_, index) => Number(((first + index) * step).toPrecision(12)));
+      }
+    }
+  }
+}
