@@ -1,4 +1,4 @@
-import { timeDay, timeHour, timeMinute } from 'd3-time';
+import { timeDay } from 'd3-time';
 import { DAY, HOUR, MINUTE, SECOND, type Span } from '@/time';
 
 export interface TimeTick {
@@ -7,35 +7,39 @@ export interface TimeTick {
   startsDay: boolean;
 }
 
-const CLOCK_STEPS = [
-  ...[1, 2, 5, 10, 15, 30].map((count) => ({ ms: count * MINUTE, interval: timeMinute.every(count)! })),
-  ...[1, 2, 3, 6, 12].map((count) => ({ ms: count * HOUR, interval: timeHour.every(count)! })),
-];
+const SIXTIETHS = [1, 2, 5, 10, 15, 30];
+const CLOCK_STEPS = [...SIXTIETHS.map((count) => count * MINUTE), ...[1, 2, 3, 6, 12].map((count) => count * HOUR)];
+const ELAPSED_STEPS = [...SIXTIETHS.map((count) => count * SECOND), ...CLOCK_STEPS];
 
-const ELAPSED_STEPS = [
-  ...[1, 2, 5, 10, 15, 30].flatMap((count) => [count * SECOND, count * MINUTE]),
-  ...[1, 2, 3, 6, 12].map((count) => count * HOUR),
-].sort((a, b) => a - b);
+/** Every time zone is a whole number of these from UTC. */
+const QUARTER_HOUR = 15 * MINUTE;
+
+function multiples({ from, to }: Span, step: number): number[] {
+  const times: number[] = [];
+  for (let at = Math.ceil(from / step) * step; at <= to; at += step) times.push(at);
+  return times;
+}
+
+function roundClockTimes(span: Span, step: number): number[] {
+  const isRound = (date: Date) => (date.getHours() * HOUR + date.getMinutes() * MINUTE) % step === 0;
+  const round = multiples(span, step < QUARTER_HOUR ? MINUTE : QUARTER_HOUR).filter((at) => isRound(new Date(at)));
+  // An hour that is lived twice would crowd two equal labels together.
+  return round.filter((at, index) => at - (round[index - 1] ?? -Infinity) > step / 2);
+}
 
 /** Round local times, about `maxSteps` steps apart at most. They stay round when the clocks change. */
-export function clockTicks({ from, to }: Span, maxSteps: number): TimeTick[] {
-  const leastMs = (to - from) / maxSteps;
-  const [start, stop] = [new Date(from), new Date(to + 1)];
-  const step = CLOCK_STEPS.find(({ ms }) => ms >= leastMs);
-  const dates = step
-    ? // An hour that is lived twice would crowd two equal labels together.
-      step.interval
-        .range(start, stop)
-        .filter((date, index, all) => index === 0 || +date - +all[index - 1]! > step.ms / 2)
-    : timeDay.range(start, stop, Math.ceil(leastMs / DAY));
-  return dates.map((date) => ({ at: +date, startsDay: +timeDay.floor(date) === +date }));
+export function clockTicks(span: Span, maxSteps: number): TimeTick[] {
+  const leastMs = (span.to - span.from) / maxSteps;
+  const step = CLOCK_STEPS.find((ms) => ms >= leastMs);
+  const times = step
+    ? roundClockTimes(span, step)
+    : timeDay.range(new Date(span.from), new Date(span.to + 1), Math.ceil(leastMs / DAY)).map(Number);
+  return times.map((at) => ({ at, startsDay: +timeDay.floor(new Date(at)) === at }));
 }
 
 /** Round lengths of time, for a span in ms since the start of a recording. */
-export function elapsedTicks({ from, to }: Span, maxSteps: number): TimeTick[] {
-  const leastMs = (to - from) / maxSteps;
+export function elapsedTicks(span: Span, maxSteps: number): TimeTick[] {
+  const leastMs = (span.to - span.from) / maxSteps;
   const step = ELAPSED_STEPS.find((ms) => ms >= leastMs) ?? Math.ceil(leastMs / DAY) * DAY;
-  const ticks: TimeTick[] = [];
-  for (let at = Math.ceil(from / step) * step; at <= to; at += step) ticks.push({ at, startsDay: false });
-  return ticks;
+  return multiples(span, step).map((at) => ({ at, startsDay: false }));
 }
