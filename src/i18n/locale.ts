@@ -1,0 +1,44 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { createDateFormats } from './dates';
+import { LANGUAGES, languageOf, type Language } from './languages';
+import { createNumberFormats } from './numbers';
+import type { TempUnit } from './temperature';
+
+export interface LocaleChoice {
+  language: Language;
+  tempUnit: TempUnit;
+  /** The phone's BCP 47 tags, most wanted first. One in the same language lends its region's habits. */
+  phoneTags?: string[];
+  uses24HourClock?: boolean | null;
+}
+
+/** Words, numbers, units and dates in one language. `t` escapes nothing: whoever writes markup does. */
+export function createLocale({ language, tempUnit, phoneTags = [], uses24HourClock }: LocaleChoice) {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: LANGUAGES[language].load() } },
+    initAsync: false,
+    fallbackLng: false,
+    interpolation: { escapeValue: false },
+  });
+  const t = i18n.getFixedT(language);
+
+  const regionalTag = phoneTags.find((candidate) => languageOf(candidate) === language);
+  const region = regionalTag?.match(/-([A-Z]{2}|\d{3})(-|$)/)?.[1];
+  // Western digits and the Gregorian calendar throughout, as the kernel's figures and a repair shop's are.
+  const tag = `${region ? `${language.split('-')[0]}-${region}` : language}-u-ca-gregory-nu-latn`;
+
+  return {
+    t,
+    language,
+    tempUnit,
+    rtl: language === 'ar',
+    ...createNumberFormats(t, tag, tempUnit),
+    ...createDateFormats(tag, uses24HourClock),
+  };
+}
+
+export type Locale = ReturnType<typeof createLocale>;

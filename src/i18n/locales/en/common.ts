@@ -1,0 +1,81 @@
+export const common = {
+  appName: 'Phone Performance Monitor',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  retry: 'Try again',
+  save: 'Save',
+  loading: 'Loading…',
+  notAvailable: 'Not available',
+  approximate: 'Approximate',
+  disclaimer:
+    'Figures are approximate and depend on the hardware, sensors and system version. This app takes no action on the device and does not replace professional diagnostics.',
+} as const;
+
+export const units = {
+  percent: '{{value}} %',
+  celsius: '{{value}} °C',
+  fahrenheit: '{{value}} °F',
+  gigabytes: '{{value}} GB',
+  megabytes: '{{value}} MB',
+  kilobytes: '{{value}} kB',
+  megahertz: '{{value}} MHz',
+  volts: '{{value}} V',
+  milliamps: '{{value}} mA',
+  milliampHours: '{{value}} mAh',
+  watts: '{{value}} W',
+  percentPerHour: '{{value}} %/h',
+  seconds: '{{value}} s',
+  minutes: '{{value}} min',
+  hours: '{{value}} h',
+  days: '{{value}} d',
+} as const;
+
+export const metric = {
+  cpu: 'CPU',
+  ram: 'RAM',
+  temperature: 'Temperature',
+  battery: 'Battery',
+  storage: 'Storage',
+  batteryLevel: 'Battery level',
+  batteryTemperature: 'Battery temperature',
+  batteryHealth: 'Battery health',
+  chipTemperature: 'Chip temperature',
+  thermalStatus: 'Thermal status',
+  voltage: 'Voltage',
+  current: 'Current',
+  power: 'Power',
+  capacity: 'Estimated full capacity',
+  cycleCount: 'Charge cycles',
+} as const;
+
+export const status = { normal: 'Normal', elevated: 'Elevated', high: 'High', low: 'Low' } as const;
+
+export const batteryStatus = {
+  charging: 'Charging',
+  discharging: 'Discharging',
+  full: 'Full',
+  not_charging: 'Not charging',
+} as const;
+
+export const plug = { ac: 'AC', usb: 'USB', wireless: 'Wireless', dock: 'Dock', none: 'None' } as const;
+
+export const batteryHealth = {
+  good: 'Good',
+  overheat: 'Overheated',
+  dead: 'Dead',
+  over_voltage: 'Over voltage',
+  cold: 'Cold',
+  failure: 'Failure',
+} as const;
+
+export const thermal = {
+  none: 'None',
+  light: 'Light',
+  moderate: 'Moderate',
+  severe: 'Severe',
+  critical: 'Critical',
+  emergency: 'Emergency',
+  shutdown: 'Shutdown',
+} as const;

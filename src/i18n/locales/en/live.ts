@@ -1,0 +1,112 @@
+export const tabs = { dashboard: 'Dashboard', health: 'Health', history: 'History', alerts: 'Alerts' } as const;
+
+export const shell = {
+  demo: 'Demo: a simulated phone, not real readings',
+  replay: 'Replay of {{name}}, not live readings',
+  unread_one: '{{tab}}, {{count}} unread',
+  unread_other: '{{tab}}, {{count}} unread',
+  waiting: 'Waiting for the monitor. If it does not come, check that it is still running.',
+  notFound: 'There is no such screen',
+} as const;
+
+export const live = {
+  measuring: 'Measuring…',
+  stale: 'Stale',
+  staleHint: 'The sensors are not answering. Trying again…',
+  spoken: '{{name}}, {{value}}, {{status}}',
+  spokenState: '{{name}}, {{status}}',
+  free: '{{free}} free of {{total}}',
+  reports: 'Reports',
+  settings: 'Settings',
+} as const;
+
+export const health = {
+  title: 'Health center',
+  score: 'Health score',
+  good: 'Good',
+  fair: 'Fair',
+  attention: 'Needs attention',
+  basis: 'Metrics measured: {{measured}} of {{total}}',
+  noScore: 'Nothing could be measured, so there is no score.',
+  factors: 'What the score rests on',
+  penalty_one: '{{count}} point off',
+  penalty_other: '{{count}} points off',
+  below: '{{value}}, below {{limit}}',
+  atOrAbove: '{{value}}, at or above {{limit}}',
+  storageFine: '{{value}} free, at least {{limit}}',
+  storageLow: '{{value}} free, below {{limit}}',
+  reported: 'The system reports: {{value}}',
+  approximate: 'Approximate, so it is not counted',
+  unavailable: 'Not available, so it is not counted',
+} as const;
+
+export const cpu = {
+  usage: 'CPU usage',
+  notExposed: 'CPU usage is not exposed on this device',
+  proc_stat: 'Source: the system’s count of CPU time',
+  idle_counters: 'Source: the cores’ idle counters',
+  approximateNote: '≈ means that a core could not be woken to be read, so the figure is an estimate.',
+  cores: 'Cores',
+  core: 'Core {{number}}',
+  offline: 'Offline',
+  processor: 'Processor',
+  model: 'Model',
+  architecture: 'Architecture',
+  coreCount: 'Core count',
+  cluster: 'Cluster {{number}}',
+} as const;
+
+export const battery = {
+  title: 'Battery and temperature',
+  none: 'This device reports no battery.',
+  status: 'Charging status',
+  plug: 'Power source',
+  charge: 'Charge left',
+  timeToFull: 'Time to full',
+  heat: 'Heat',
+  headroom: 'Thermal headroom used',
+  heatNote: 'Thermal status is the system’s own word on throttling. When headroom used reaches {{limit}}, throttling is severe.',
+  zones: 'Sensors',
+  showZones: 'Show all ({{total}})',
+  hideZones: 'Show fewer',
+} as const;
+
+export const memory = {
+  used: 'Used',
+  available: 'Available',
+  free: 'Free',
+  total: 'Total',
+  swap: 'Swap',
+  swapUsed: '{{used}} of {{total}}',
+  noSwap: 'None',
+  lowMemory: 'Low-memory state',
+  yes: 'Yes',
+  no: 'No',
+  ramUsed: 'RAM used',
+  ramNote: 'The system keeps apps in memory so that they open faster, so fairly full RAM is usual.',
+  storageFree: 'Storage free',
+  storageNote: 'This is the space for apps and files. The system itself takes more, so the total is below the advertised size.',
+} as const;
+
+export const device = {
+  title: 'Device info',
+  device: 'Device',
+  manufacturer: 'Manufacturer',
+  model: 'Model',
+  system: 'System version',
+  apiLevel: 'API level',
+  kernel: 'Kernel',
+  screen: 'Screen size',
+  pixels: '{{width}} × {{height}} px',
+  density: 'Screen density',
+  dpi: '{{value}} dpi',
+  copy: 'Copy all',
+  copied: 'Copied',
+  copyFailed: 'Could not copy to the clipboard.',
+  access: 'What this device lets the app read',
+  readable: 'Readable',
+  clocks: 'Core clocks',
+  capture: 'Export a capture',
+  captureNote: 'A few seconds of raw readings for a bug report. It holds no identifier.',
+  captureFailed: 'The capture could not be made. Try again.',
+} as const;

@@ -1,0 +1,80 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Heading } from './Text';
+import { themedStyles } from './theme';
+import { CONTENT_WIDTH, space } from './tokens';
+import { useLocale } from './useLocale';
+
+/** The column that content stands in. A screen that brings its own list gives it this as `contentContainerStyle`. */
+export const CONTENT_COLUMN: ViewStyle = {
+  width: '100%',
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: space.l,
+  paddingBottom: space.l,
+};
+
+interface ScreenProps {
+  title: string;
+  /** One of the four tabs: it has no back button, and the tab bar keeps it clear of the home bar. */
+  tab?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** False when the child is a list that scrolls itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export function Screen({ title, tab, actions, scroll = true, children }: ScreenProps) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A browser keeps covered screens in the page, where the keyboard could still reach them.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[styles.screen, !tab && { paddingBottom: insets.bottom }, hidden && HIDDEN]}>
+      <View style={[styles.header, tab && styles.tabHeader]}>
+        {!tab && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        <Heading level={1} style={styles.title}>
+          {title}
+        </Heading>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const HIDDEN = { visibility: 'hidden' } as ViewStyle;
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.xs,
+  },
+  tabHeader: { paddingStart: space.l + space.xs, flexWrap: 'wrap', alignContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', marginStart: 'auto' },
+  content: { ...CONTENT_COLUMN, gap: space.m },
+}));

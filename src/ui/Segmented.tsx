@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touch } from './Touch';
+
+interface SegmentedProps<T> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly { value: T; label: string }[];
+  value: T | null;
+  onChange(value: T): void;
+}
+
+/** One of a few short choices. It wraps rather than clip. */
+export function Segmented<T extends string | number>({ label, options, value, onChange }: SegmentedProps<T>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Touch
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, checked && styles.checked]}
+          >
+            <Text variant="label" color={checked ? 'onFill' : 'muted'} center>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.well, borderRadius: radius.control },
+  option: {
+    flexGrow: 1,
+    minWidth: 56,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+    borderWidth: 3,
+    borderColor: colors.well,
+  },
+  checked: { backgroundColor: colors.text },
+}));

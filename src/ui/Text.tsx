@@ -1,0 +1,47 @@
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { LANGUAGES } from '@/i18n/languages';
+import type { Locale } from '@/i18n/locale';
+import { uiPlatform } from './platform';
+import { useColors } from './theme';
+import { typeScale, type ColorRole, type TextVariant } from './tokens';
+import { useLocale } from './useLocale';
+
+const styleCache = new Map<string, TextStyle>();
+
+/** The type style of a variant, for what is not a `Text`, such as an input. */
+export function textStyle(variant: TextVariant, { language, rtl }: Locale): TextStyle {
+  const key = `${variant} ${language}`;
+  const { size, line, face, growth } = typeScale[variant];
+  const ownFace = face === 'numeral' || LANGUAGES[language].latin;
+  const style = styleCache.get(key) ?? {
+    // Devanagari, Arabic and Japanese need taller lines than Latin.
+    ...uiPlatform.textSize(size, ownFace ? line : Math.round(line * 1.1), growth),
+    ...(ownFace ? { fontFamily: uiPlatform.fontFamily(face) } : { fontWeight: face === 'plain' ? '400' : '600' }),
+    fontVariant: ['tabular-nums'],
+    // Text keeps to the start side even when it is a Latin name in Arabic. Android mirrors 'left' itself.
+    textAlign: rtl && Platform.OS === 'web' ? 'right' : 'left',
+  };
+  styleCache.set(key, style);
+  return style;
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', center, style, ...rest }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={typeScale[variant].growth}
+      style={[textStyle(variant, useLocale()), { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...rest} />;
+}

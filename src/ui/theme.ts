@@ -1,0 +1,24 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './tokens';
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Makes a hook that gives the styles for the current theme. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(make: (colors: Colors) => T) {
+  const sheets = new Map<Colors, T>();
+  return function useStyles(): T {
+    const colors = useColors();
+    const sheet = sheets.get(colors) ?? StyleSheet.create(make(colors));
+    sheets.set(colors, sheet);
+    return sheet;
+  };
+}
+
+/** A six-digit token colour at an opacity from 0 to 1. */
+export const withOpacity = (color: string, opacity: number) =>
+  color +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
