@@ -1,0 +1,101 @@
+import { observable, runInAction } from 'mobx';
+import type { SqlValue } from './connection';
+import { openDatabase } from './open';
+import { StorageError, type StorageProblem } from './problem';
+import { SCHEMA, type Schema } from './schema';
+import { Session, type OpenDatabase } from './session';
+
+/**
+ * One source's data. Calls run one after another on a chain of promises, which needs no timer: Android stops those
+ * while the app is paused. So inside `read` and `write`, use the session; a call to the store would wait for ever.
+ */
+export class Store {
+  private queue: Promise<unknown> = Promise.resolve();
+  private database?: OpenDatabase;
+  private readonly lastProblem = observable.box<StorageProblem | null>(null);
+  private readonly revisions = observable.map<string, number>();
+
+  constructor(
+    private readonly fileName: string,
+    private readonly schema: Schema,
+  ) {}
+
+  /** Why the database will not open, or why the last write failed. Observable. */
+  get problem(): StorageProblem | null {
+    return this.lastProblem.get();
+  }
+
+  /** Rises after each write that changed the table. Observable. */
+  revision(table: string): number {
+    return this.revisions.get(table) ?? 0;
+  }
+
+  read<T>(work: (session: Session) => Promise<T>): Promise<T> {
+    return this.enqueue(async (database) => {
+      try {
+        return await work(new Session(database));
+      } catch (error) {
+        if (error instanceof StorageError && error.problem === 'unreadable') this.report(error.problem);
+        throw error;
+      }
+    });
+  }
+
+  /** One transaction: if `work` or the commit fails, nothing of it is stored. */
+  write<T>(name: string, work: (session: Session) => Promise<T>): Promise<T> {
+    return this.enqueue(async (database) => {
+      const session = new Session(database);
+      try {
+        const { result, tables } = await database.connection.transaction(() =>
+          session.write(async () => work(session), name),
+        );
+        runInAction(() => {
+          for (const table of tables) this.revisions.set(table, this.revision(table) + 1);
+          if (tables.length > 0) this.report(null);
+        });
+        return result;
+      } catch (error) {
+        if (!(error instanceof StorageError)) throw error;
+        this.report(error.problem);
+        throw new StorageError(error.problem, `Could not ${name}: ${error.message}`, { cause: error });
+      }
+    });
+  }
+
+  query<Row>(sql: string, args?: SqlValue[]): Promise<Row[]> {
+    return this.read((session) => session.query<Row>(sql, args));
+  }
+
+  getValue(key: string): Promise<unknown> {
+    return this.read((session) => session.getValue(key));
+  }
+
+  setValue(key: string, value: unknown): Promise<void> {
+    return this.write(`store ${key}`, (session) => session.setValue(key, value));
+  }
+
+  private enqueue<T>(work: (database: OpenDatabase) => Promise<T>): Promise<T> {
+    const result = this.queue.then(async () => work(this.database ?? (await this.open())));
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Tried again by each call until it works, since the cause may pass. */
+  private async open(): Promise<OpenDatabase> {
+    try {
+      this.database = await openDatabase(this.fileName, this.schema);
+      this.report(null);
+      return this.database;
+    } catch (error) {
+      this.report(error instanceof StorageError ? error.problem : 'unreadable');
+      throw error;
+    }
+  }
+
+  private report(problem: StorageProblem | null): void {
+    runInAction(() => this.lastProblem.set(problem));
+  }
+}
+
+/** Returns at once; the file is opened by the first call. */
+export const openStore = (dataName: string, schema = SCHEMA) => new Store(`${dataName}.db`, schema);

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { alertEvents, samples as samplesTable } from '@/database/tables';
+import { aStore } from '@/database/testing/aStore';
+import { DAY, MINUTE, SECOND } from '@/time';
+import { clusterMHzSql } from './sampleRow';
+import { clearHistory, countSamples, getSamples, saveSamples } from './samples';
+import { aBackgroundSample, aSample, SAMPLE_TIME as T, someMinutes } from './testing/aSample';
+import { weigh } from './weights';
+
+const ALL = { from: T - 30 * DAY, to: T + 30 * DAY };
+const totalWeight = (samples) => samples.reduce((sum, { weightMs }) => sum + weightMs, 0);
+const recorded = () => ({ origin: 'recording' });
+
+test('a sample comes back as it was stored, with null kept apart from 0 and false', async () => {
+  const nulls = Object.fromEntries(
+    'cpuPercent ramUsedBytes ramTotalBytes lowMemory storageFreeBytes batteryPercent batteryTempC plug currentMa screenOn'
+      .split(' ')
+      .map((field) => [field, null]),
+  );
+  const samples = [
+    aSample({ cpuPercent: 100 / 3, cpuApproximate: true, charging: true, plug: 'dock', thermalStatus: 'shutdown' }),
+    aSample({ takenAt: T + MINUTE, cpuPercent: 0, batteryTempC: 0, screenOn: false, coreMHz: [300, null, 5400] }),
+    aSample({ takenAt: T + 2 * MINUTE, ...nulls, coreMHz: [], thermalStatus: 'unknown', batteryHealth: 'unknown' }),
+  ];
+  const store = aStore();
+  await saveSamples(store, samples);
+  expect(await getSamples(store, ALL)).toEqual(weigh(samples));
+  const models = await store.read((session) => session.table(samplesTable).query().fetch());
+  expect(models.map(({ cpuPercent }) => cpuPercent)).toEqual([100 / 3, 0, null]);
+});
+
+test('a span includes both its ends', async () => {
+  const store = aStore();
+  await saveSamples(store, someMinutes(500));
+  const span = { from: T - 3 * MINUTE, to: T - MINUTE };
+  expect((await getSamples(store, span)).map(({ takenAt }) => (takenAt - T) / MINUTE)).toEqual([-3, -2, -1]);
+  expect([await countSamples(store, span), await countSamples(store)]).toEqual([3, 500]);
+});
+
+test("a cluster's clock is the mean of its cores that have one", async () => {
+  const store = aStore();
+  await saveSamples(store, [aSample({ coreMHz: [300, 601, null, null] })]);
+  const clocks = [[0, 1], [1, 2], [2, 3], [9]].map((places, index) => `${clusterMHzSql(places)} as c${index}`);
+  expect(await store.query(`select ${clocks.join()} from samples`)).toEqual([
+    { c0: 450.5, c1: 601, c2: null, c3: null },
+  ]);
+});
+
+test('storing the same samples twice adds nothing', async () => {
+  const store = aStore();
+  const samples = [...someMinutes(3), aBackgroundSample({ takenAt: T + 15 * MINUTE })];
+  expect(await saveSamples(store, [...samples, ...samples])).toBe(4);
+  expect(await saveSamples(store, samples)).toBe(0);
+  expect(store.revision('samples')).toBe(1);
+});
+
+test.each([0, 7, 30, 53])('a recording %i s out of step fills in around foreground minutes', async (seconds) => {
+  const store = aStore();
+  await saveSamples(store, someMinutes(5, T - 10 * MINUTE));
+  await saveSamples(store, someMinutes(30, T + seconds * SECOND, recorded));
+  const stored = await getSamples(store, ALL);
+  expect(stored.filter(({ origin }) => origin === 'foreground')).toHaveLength(5);
+  expect(stored.length).toBeLessThanOrEqual(30);
+  expect(totalWeight(stored)).toBeGreaterThanOrEqual(29 * MINUTE);
+  expect(totalWeight(stored)).toBeLessThanOrEqual(30 * MINUTE);
+});
+
+test('a background sample and a recording never count the same time, whichever comes first', async () => {
+  const background = aBackgroundSample({ takenAt: T - 10 * MINUTE - 20 * SECOND });
+  const [first, second] = [aStore(), aStore()];
+  await saveSamples(first, [background]);
+  await saveSamples(first, someMinutes(30, T, recorded));
+  expect(totalWeight(await getSamples(first, ALL))).toBe(30 * MINUTE);
+
+  await saveSamples(second, someMinutes(30, T, recorded));
+  expect(await saveSamples(second, [background])).toBe(0);
+});
+
+test('minutes measured after the clock was set back are kept', async () => {
+  const store = aStore();
+  await saveSamples(store, someMinutes(10));
+  expect(await saveSamples(store, someMinutes(3, T - 5 * MINUTE + SECOND))).toBe(3);
+});
+
+test('stored weights do not depend on the order of saving', async () => {
+  const sample = fc
+    .record({ slot: fc.nat(400), background: fc.boolean() })
+    .map(({ slot, background }) => (background ? aBackgroundSample : aSample)({ takenAt: T + slot * 25 * SECOND }));
+  const store = aStore();
+  await fc.assert(
+    fc.asyncProperty(fc.uniqueArray(sample, { selector: ({ takenAt }) => takenAt }), async (samples) => {
+      await clearHistory(store);
+      for (let at = 0; at < samples.length; at += 3) await saveSamples(store, samples.slice(at, at + 3));
+      expect(await getSamples(store, ALL)).toEqual(weigh(samples.toSorted((a, b) => a.takenAt - b.takenAt)));
+    }),
+    { seed: 4, numRuns: 40 },
+  );
+});
+
+test('clearing history keeps alerts', async () => {
+  const store = aStore();
+  await saveSamples(store, someMinutes(3));
+  await store.write('add', (session) => session.table(alertEvents).create(() => {}));
+  await clearHistory(store);
+  expect(await countSamples(store)).toBe(0);
+  expect(await store.query('select 1 from alert_events')).toHaveLength(1);
+});

@@ -1,0 +1,50 @@
+import { MINUTE } from '@/time';
+import type { Sample } from '../sample';
+
+export const SAMPLE_TIME = Date.UTC(2026, 2, 2, 12);
+
+/** A calm foreground minute on eight cores. Peaks follow the means unless given. */
+export function aSample(overrides: Partial<Sample> = {}): Sample {
+  const { cpuPercent = 20, ramUsedBytes = 4e9, batteryTempC = 30 } = overrides;
+  return {
+    takenAt: SAMPLE_TIME,
+    coversMs: MINUTE,
+    intervalMs: MINUTE,
+    origin: 'foreground',
+    cpuPercent,
+    cpuPeakPercent: cpuPercent,
+    cpuApproximate: false,
+    coreMHz: [900, 900, 900, 900, 1500, 1500, 1500, 2100],
+    ramUsedBytes,
+    ramPeakBytes: ramUsedBytes,
+    ramTotalBytes: 8e9,
+    lowMemory: false,
+    storageFreeBytes: 64e9,
+    storageTotalBytes: 128e9,
+    batteryPercent: 80,
+    batteryTempC,
+    batteryPeakTempC: batteryTempC,
+    charging: false,
+    plug: 'none',
+    batteryHealth: 'good',
+    voltageV: 4.05,
+    currentMa: -350,
+    thermalStatus: 'none',
+    screenOn: true,
+    ...overrides,
+  };
+}
+
+/** `count` minutes in a row, the last of them ending at `endingAt`. */
+export function someMinutes(
+  count: number,
+  endingAt = SAMPLE_TIME,
+  overrides: (index: number) => Partial<Sample> = () => ({}),
+): Sample[] {
+  return Array.from({ length: count }, (_, index) =>
+    aSample({ takenAt: endingAt - (count - 1 - index) * MINUTE, ...overrides(index) }),
+  );
+}
+
+export const aBackgroundSample = (overrides: Partial<Sample> = {}) =>
+  aSample({ origin: 'background', coversMs: 2000, intervalMs: 15 * MINUTE, screenOn: false, ...overrides });
