@@ -10,9 +10,13 @@ export type Plug = 'ac' | 'usb' | 'wireless' | 'dock' | 'none';
 export type BatteryHealth = 'good' | 'overheat' | 'dead' | 'over_voltage' | 'cold' | 'failure' | 'unknown';
 export type CpuSource = 'proc_stat' | 'idle_counters';
 
+/** The text of a file at one moment, or undefined if it could not be read. */
+export type ReadFile = (path: string) => string | undefined;
+
 /** What one look over the device found: its fixed facts, and what each tick must ask for. */
 export interface Survey {
   build: Build;
+  /** Only files that do not change, so that a failed read never shows an old value. */
   files: FileTexts;
   request: SnapshotRequest;
 }
@@ -30,6 +34,7 @@ export interface Device {
   osVersion: string | null;
   apiLevel: number | null;
   abi: string | null;
+  supportedAbis: string[];
   kernel: string | null;
   screenWidthPx: number | null;
   screenHeightPx: number | null;

@@ -1,0 +1,29 @@
+import { findClusters } from './cpu/clusters';
+import { findCores } from './cpu/cores';
+import { parseCpuinfo } from './cpu/cpuinfo';
+import { processorName } from './cpu/names';
+import { CPUINFO } from './paths';
+import type { Device, Survey } from './types';
+import { nameIn, within } from './values';
+
+export function getDeviceInfo({ build, files }: Pick<Survey, 'build' | 'files'>): Device {
+  const cpuinfo = parseCpuinfo(files[CPUINFO]);
+  const cores = findCores(files, cpuinfo);
+  const supportedAbis = (build.supportedAbis ?? []).flatMap((abi) => nameIn(abi) ?? []);
+  return {
+    manufacturer: nameIn(build.manufacturer),
+    model: nameIn(build.model),
+    osVersion: nameIn(build.release),
+    apiLevel: within(build.sdkInt, 1),
+    abi: supportedAbis[0] ?? null,
+    supportedAbis,
+    kernel: nameIn(build.kernel),
+    screenWidthPx: within(build.screenWidthPx, 1),
+    screenHeightPx: within(build.screenHeightPx, 1),
+    densityDpi: within(build.densityDpi, 1),
+    processorName: processorName(build, cpuinfo),
+    coreCount: cores.length || null,
+    cores,
+    clusters: findClusters(cores, files, cpuinfo),
+  };
+}

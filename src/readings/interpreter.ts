@@ -1,0 +1,113 @@
+import type { FileTexts, Snapshot } from '@hardware/types';
+import { getBattery, rawBattery } from './battery/battery';
+import { Gauge } from './battery/gauge';
+import { parseCalibration, type Calibration } from './calibration';
+import { coreFiles, getCoreFreqs, getOnline, kHzIn, toMHz, type CoreFiles } from './cpu/cores';
+import { UsageMeter } from './cpu/usage';
+import { getDeviceInfo } from './device';
+import { getMemory, getStorage, getSwap } from './memory';
+import { findSensors, getThermalStatus, readZones, type Sensor } from './thermal';
+import type { Device, ReadFile, Reading, Survey } from './types';
+import { percentOf, within } from './values';
+
+export { parseCalibration, type Calibration };
+
+/** Android's scale ends a little above 1, at shutdown. */
+const MAX_HEADROOM = 3;
+
+/** Turns one device's snapshots, given in order, into readings. */
+export class Interpreter {
+  /** The same object until a core that was offline shows its limits. */
+  device: Device;
+  private fixed: Pick<Survey, 'build' | 'files'>;
+  private coresWithoutLimits: CoreFiles[];
+  private readonly cores: CoreFiles[];
+  private readonly sensors: Sensor[];
+  private readonly usage: UsageMeter;
+  private readonly gauge: Gauge;
+
+  constructor({ build, files }: Pick<Survey, 'build' | 'files'>, calibration = parseCalibration(null)) {
+    this.fixed = { build, files };
+    this.device = getDeviceInfo(this.fixed);
+    this.cores = this.device.cores.map(coreFiles);
+    this.coresWithoutLimits = this.cores.filter(({ limits: [max] }) => kHzIn(files[max]) === null);
+    this.sensors = findSensors(files);
+    this.usage = new UsageMeter(this.cores);
+    this.gauge = new Gauge(calibration);
+  }
+
+  /** What was learned about the battery gauge, to be stored. The same object until it changes. */
+  get calibration(): Calibration {
+    return this.gauge.calibration;
+  }
+
+  /** Forgets the previous snapshot, so that the time of a pause does not count as one long reading. */
+  restart() {
+    this.usage.restart();
+  }
+
+  read(snapshot: Snapshot): Reading {
+    if (snapshot.files) this.learnLimits(snapshot.files);
+    const readFile: ReadFile = (path) => snapshot.files?.[path] ?? this.fixed.files[path];
+    const online = getOnline(this.cores, readFile);
+    const clocks = getCoreFreqs(this.cores, readFile, online).map(toMHz);
+    const usage = this.usage.read(snapshot, readFile, online);
+    const memory = getMemory(snapshot);
+    const ramUsedBytes = memory.totalBytes && memory.availBytes && memory.totalBytes - memory.availBytes;
+    const swap = getSwap(readFile);
+    const storage = getStorage(snapshot);
+    const battery = getBattery(snapshot);
+    return {
+      awakeMs: snapshot.awakeMs,
+      takenAt: within(snapshot.takenAt, 0, 8.64e15),
+      elapsedMs: within(snapshot.elapsedMs, 0),
+      bootCount: within(snapshot.bootCount, 0),
+      screenOn: snapshot.screenOn ?? null,
+
+      cpuSource: usage.source,
+      cpuPercent: usage.percent,
+      cpuApproximate: usage.approximate,
+      cores: online.map((isOnline, at) => ({
+        online: isOnline,
+        mhz: clocks[at] ?? null,
+        percent: usage.cores[at]?.percent ?? null,
+        approximate: usage.cores[at]?.approximate ?? false,
+      })),
+
+      ramTotalBytes: memory.totalBytes,
+      ramUsedBytes,
+      ramPercent: percentOf(ramUsedBytes, memory.totalBytes),
+      swapTotalBytes: swap.totalBytes,
+      swapUsedBytes: swap.usedBytes,
+      lowMemory: snapshot.memory?.lowMemory ?? null,
+
+      storageTotalBytes: storage.totalBytes,
+      storageFreeBytes: storage.freeBytes,
+      storageFreePercent: percentOf(storage.freeBytes, storage.totalBytes),
+
+      batteryPercent: battery.level,
+      batteryStatus: battery.status,
+      plug: battery.plug,
+      batteryHealth: battery.health,
+      voltageV: battery.voltageMv === null ? null : battery.voltageMv / 1000,
+      batteryTempC: battery.tempTenthsC === null ? null : battery.tempTenthsC / 10,
+      ...this.gauge.read(rawBattery(snapshot), battery),
+
+      ...readZones(this.sensors, readFile),
+      thermalStatus: getThermalStatus(snapshot),
+      thermalHeadroom: within(snapshot.thermalHeadroom, 0, MAX_HEADROOM),
+    };
+  }
+
+  private learnLimits(changing: FileTexts) {
+    const arrived = this.coresWithoutLimits.filter(({ limits: [max] }) => kHzIn(changing[max]) !== null);
+    if (arrived.length === 0) return;
+    const files = { ...this.fixed.files };
+    for (const path of arrived.flatMap(({ limits }) => limits)) {
+      if (changing[path] !== undefined) files[path] = changing[path];
+    }
+    this.fixed = { ...this.fixed, files };
+    this.device = { ...this.device, clusters: getDeviceInfo(this.fixed).clusters };
+    this.coresWithoutLimits = this.coresWithoutLimits.filter((core) => !arrived.includes(core));
+  }
+}

@@ -1,0 +1,99 @@
+import type { FileTexts, Probe, SnapshotRequest } from '@hardware/types';
+import { coreFiles, CORES_TO_TRY, getOnline, listedCores, type CoreFiles } from './cpu/cores';
+import { getIdleCounters } from './cpu/idleCounters';
+import { getCpuTimes } from './cpu/procStat';
+import { getDeviceInfo } from './device';
+import { getSwap } from './memory';
+import * as paths from './paths';
+import { findSensors, temperatureIn } from './thermal';
+import type { Device, Survey } from './types';
+
+type Look = (wanted: string[]) => Promise<FileTexts>;
+
+/** Folders cannot be listed, so zones are tried by number until this many in a row are missing. */
+const ZONE_BATCH = 32;
+/** Some sensors take milliseconds to answer, so beside the processor's only a few are read. */
+const MAX_OTHER_ZONES = 8;
+const ZONES_OF_INTEREST = /gpu|g3d|skin|batt|ddr|dram|npu|tpu|nsp|modem|mdm|cam|disp|charg|usb|wifi|wlan/i;
+
+const numbers = (from: number, count: number) => Array.from({ length: count }, (_, at) => from + at);
+const isEmpty = (files: FileTexts) => Object.keys(files).length === 0;
+
+async function surveyZones(readFixed: Look, look: Look): Promise<string[]> {
+  const names: FileTexts = {};
+  for (let from = 0; from < paths.MAX_ZONES; from += ZONE_BATCH) {
+    const found = await readFixed(numbers(from, ZONE_BATCH).map(paths.zoneTypePath));
+    if (isEmpty(found)) break;
+    Object.assign(names, found);
+  }
+  if (!findSensors(names).some(({ onProcessor }) => onProcessor)) {
+    Object.assign(names, await readFixed(numbers(0, paths.MAX_HWMONS).map(paths.hwmonNamePath)));
+  }
+  const sensors = findSensors(names);
+  const seen = await look(sensors.map(({ path }) => path));
+  // A sensor on a core that is powered down gives junk or an error now, and a temperature later.
+  const onProcessor = isEmpty(seen) ? [] : sensors.filter((sensor) => sensor.onProcessor);
+  const family = (name: string) => name.replace(/[-_\d]/g, '');
+  const others = sensors
+    .filter((sensor) => !sensor.onProcessor && temperatureIn(seen[sensor.path]) !== null)
+    .filter(({ name }, at, all) => all.findIndex((other) => family(other.name) === family(name)) === at);
+  const ranked = [true, false].flatMap((wanted) =>
+    others.filter(({ name }) => ZONES_OF_INTEREST.test(name) === wanted),
+  );
+  return [...onProcessor, ...ranked.slice(0, MAX_OTHER_ZONES)].map(({ path }) => path);
+}
+
+/** An offline core hides its files, so it is taken to have as many idle states as the core with most. */
+async function surveyIdleStates(cores: CoreFiles[], online: boolean[], look: Look): Promise<string[]> {
+  const seen = await look(cores.flatMap(({ idleStates }) => idleStates.map(({ time }) => time)));
+  const counts = cores.map((core) => getIdleCounters(core, (path) => seen[path])?.states ?? 0);
+  const most = Math.max(0, ...counts);
+  return cores.flatMap(({ idleStates }, at) =>
+    idleStates.slice(0, (online[at] && counts[at]) || most).flatMap(({ time, count }) => [time, count]),
+  );
+}
+
+async function surveyCores(device: Device, first: FileTexts, look: Look): Promise<SnapshotRequest> {
+  const cores = device.cores.map(coreFiles);
+  const onlinePaths = paths.ONLINE_CORES in first ? [paths.ONLINE_CORES] : cores.map(({ online }) => online);
+  const seen = await look([...onlinePaths, ...cores.map(({ clock }) => clock)]);
+  const online = getOnline(cores, (path) => seen[path]);
+  const hasClocks = cores.some(({ clock }) => clock in seen);
+  const withoutLimits = device.clusters.flatMap((cluster) => (cluster.maxMHz === null ? cluster.cores : []));
+  const lateLimits = cores.filter(
+    ({ core, clock }, at) => hasClocks && withoutLimits.includes(core) && !(online[at] && clock in seen),
+  );
+  const hasStat = getCpuTimes((path) => first[path]) !== null;
+  const idlePaths = hasStat ? [] : await surveyIdleStates(cores, online, look);
+  return {
+    // The counters come first, so that they are read straight after the wake.
+    paths: [
+      ...(hasStat ? [paths.PROC_STAT] : idlePaths),
+      ...onlinePaths.filter((path) => path in seen),
+      ...(hasClocks ? cores.map(({ clock }) => clock) : []),
+      ...lateLimits.flatMap(({ limits }) => limits),
+    ],
+    wakeThreads: idlePaths.length > 0 ? cores.length : 0,
+  };
+}
+
+/** Reads the fixed files once, and finds the fewest changing files that give every figure this device allows. */
+export async function surveyDevice(probe: Pick<Probe, 'getBuild' | 'readOnce'>): Promise<Survey> {
+  const files: FileTexts = {};
+  const look: Look = async (wanted) => (wanted.length > 0 ? probe.readOnce(wanted) : {});
+  const readFixed: Look = async (wanted) => {
+    const found = await look(wanted);
+    Object.assign(files, found);
+    return found;
+  };
+
+  const build = await probe.getBuild();
+  await readFixed([paths.CPUINFO, paths.PRESENT_CORES, paths.POSSIBLE_CORES]);
+  const candidates = listedCores(files) ?? CORES_TO_TRY;
+  await readFixed(candidates.flatMap((core) => coreFiles(core).limits));
+  const first = await look([paths.PROC_STAT, paths.ONLINE_CORES, paths.MEMINFO]);
+  const request = await surveyCores(getDeviceInfo({ build, files }), first, look);
+  if (getSwap((path) => first[path]).totalBytes !== null) request.paths.push(paths.MEMINFO);
+  request.paths.push(...(await surveyZones(readFixed, look)));
+  return { build, files, request };
+}

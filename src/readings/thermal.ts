@@ -1,0 +1,58 @@
+import type { FileTexts, Snapshot } from '@hardware/types';
+import { hwmonNamePath, hwmonTempPath, MAX_HWMONS, MAX_ZONES, zoneTempPath, zoneTypePath } from './paths';
+import { THERMAL_LEVELS, type ReadFile, type ThermalStatus, type Zone } from './types';
+import { integerIn, nameIn, within } from './values';
+
+export function getThermalStatus({ thermalStatus }: Snapshot): ThermalStatus {
+  return THERMAL_LEVELS[thermalStatus ?? -1] ?? 'unknown';
+}
+
+export interface Sensor {
+  name: string;
+  path: string;
+  onProcessor: boolean;
+}
+
+const PROCESSOR =
+  /cpu|tsens|^(big|mid|little)|^cluster|^apc\d|^core[-_]?\d|^soc[-_](therm|max)|^exynos[-_]therm|pkg_temp|^(core|k10)temp|^zenpower/i;
+/** Zones that hold a limit, a voltage, a current or a charge level, because the kernel acts on those as on heat. */
+const NOT_A_TEMPERATURE = /trip|limit|thresh|lmh|dcvs|bcl|lvl|[vi]bat|vph|volt|curr|^socd?$|[-_]soc$|_cfg$|_cc$/i;
+
+/** The zones whose names promise a temperature. AMD computers show the processor only as a hwmon chip. */
+export function findSensors(files: FileTexts): Sensor[] {
+  const named = (count: number, namePath: (at: number) => string, tempPath: (at: number) => string) =>
+    Array.from({ length: count }, (_, at) => at).flatMap((at) => {
+      const name = nameIn(files[namePath(at)]);
+      if (name === null || NOT_A_TEMPERATURE.test(name)) return [];
+      return [{ name, path: tempPath(at), onProcessor: PROCESSOR.test(name) }];
+    });
+  return [
+    ...named(MAX_ZONES, zoneTypePath, zoneTempPath),
+    ...named(MAX_HWMONS, hwmonNamePath, hwmonTempPath).filter((sensor) => sensor.onProcessor),
+  ];
+}
+
+/** What a zone that mirrors a trip point shows. */
+const TRIP_POINT_C = 105;
+/** Chips shut down below this; unwired inputs show 125 °C and more. */
+const MAX_C = 119;
+
+/** Zones count in thousandths, tenths or whole degrees. Zeros and small numbers are flags or error codes. */
+export function temperatureIn(text: string | undefined): number | null {
+  const raw = integerIn(text);
+  if (raw === null) return null;
+  const tempC = Math.abs(raw) >= 1000 ? within(raw / 1000, -30, MAX_C) : within(raw >= 150 ? raw / 10 : raw, 10, MAX_C);
+  return tempC === TRIP_POINT_C ? null : tempC;
+}
+
+export function readZones(sensors: Sensor[], readFile: ReadFile) {
+  const zones: Zone[] = [];
+  let chipTempC: number | null = null;
+  for (const { name, path, onProcessor } of sensors) {
+    const tempC = temperatureIn(readFile(path));
+    if (tempC === null) continue;
+    zones.push({ name, tempC });
+    if (onProcessor && (chipTempC === null || tempC > chipTempC)) chipTempC = tempC;
+  }
+  return { zones, chipTempC };
+}
