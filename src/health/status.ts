@@ -33,7 +33,7 @@ export function temperatureStatus(tempC: number | null) {
 /** Low storage is `high`: there is no band between. */
 export function storageStatus(freePercent: number): Status;
 export function storageStatus(freePercent: number | null): Status | null;
-export function storageStatus(freePercent: number | null) {
+export function storageStatus(freePercent: number | null): Status | null {
   if (freePercent === null) return null;
   return freePercent < BANDS.storage.low ? 'high' : 'normal';
 }
