@@ -15,6 +15,8 @@ export interface ValueAxis {
   include?: readonly number[];
   /** The least that the axis spans, so that noise does not look like a swing. */
   minSpan?: number;
+  /** The highest value there can be, which `minSpan` does not reach past. */
+  limit?: number;
   /** The values are levels: ticks are whole numbers, and the line steps instead of sloping. */
   stepped?: boolean;
   bands?: readonly Band[];
@@ -24,11 +26,13 @@ export interface ValueAxis {
 
 export const unchanged = (value: number) => value;
 
-const ROUND_STEPS = [1, 2, 5];
+/** The status of a stored value; null outside every band. */
+export const bandOf = ({ bands }: ValueAxis, value: number) =>
+  bands?.find(({ from, to }) => from <= value && value < to)?.status ?? null;
 
 /** Round values in the shown unit, lowest first, that enclose every point in at most `maxSteps` steps. */
 export function valueTicks(series: readonly Series[], axis: ValueAxis, maxSteps: number): number[] {
-  const { toShown = unchanged, include = [], minSpan = 1, stepped } = axis;
+  const { toShown = unchanged, include = [], minSpan = 1, limit = Infinity, stepped } = axis;
   let low = Math.min(...include);
   let high = Math.max(...include);
   for (const { points } of series) {
@@ -39,7 +43,7 @@ export function valueTicks(series: readonly Series[], axis: ValueAxis, maxSteps:
   }
   if (low > high) low = high = 0;
   if (high - low < minSpan) {
-    const centred = (low + high - minSpan) / 2;
+    const centred = Math.min((low + high - minSpan) / 2, limit - minSpan);
     low = low >= 0 ? Math.max(0, centred) : centred;
     high = Math.max(high, low + minSpan);
   }
@@ -50,7 +54,7 @@ export function valueTicks(series: readonly Series[], axis: ValueAxis, maxSteps:
 function enclose(low: number, high: number, maxSteps: number, minStep: number): number[] {
   for (let power = Math.floor(Math.log10(Math.max(minStep, (high - low) / maxSteps))); ; power++) {
     // Quarters are round too, as long as they are whole numbers.
-    for (const digit of power > 0 ? [1, 2, 2.5, 5] : ROUND_STEPS) {
+    for (const digit of power > 0 ? [1, 2, 2.5, 5] : [1, 2, 5]) {
       const step = digit * 10 ** power;
       const first = Math.floor(low / step + 1e-9);
       const steps = Math.ceil(high / step - 1e-9) - first;
