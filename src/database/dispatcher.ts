@@ -9,10 +9,10 @@ type Method = Exclude<keyof Dispatcher, 'call' | 'connection'>;
 export class Dispatcher {
   constructor(readonly connection: Connection) {}
 
-  call(method: Method, args: unknown[], callback: (result: { value: unknown } | { error: unknown }) => void): void {
+  call(method: Method, args: unknown[], answer: (result: { value: unknown } | { error: unknown }) => void): void {
     (Reflect.apply(this[method], this, args) as Promise<unknown>).then(
-      (value) => callback({ value }),
-      (error: unknown) => callback({ error }),
+      (value) => answer({ value }),
+      (error: unknown) => answer({ error }),
     );
   }
 

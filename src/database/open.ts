@@ -1,6 +1,7 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import logger from '@nozbe/watermelondb/utils/common/logger';
+import { claimFile } from './claim';
 import type { Dispatcher } from './dispatcher';
 import { StorageError } from './problem';
 import type { Schema } from './schema';
@@ -11,6 +12,7 @@ logger.silence();
 
 /** Creates or migrates the database. If that fails, the file is as it was. */
 export async function openDatabase(fileName: string, { version, tables, migrations }: Schema): Promise<OpenDatabase> {
+  await claimFile(fileName);
   const schema = appSchema({ version, tables: tables.map(({ spec }) => tableSchema(spec)) });
   const adapter = new SQLiteAdapter({ dbName: fileName, schema, migrations });
   const { connection } = adapter._dispatcher as unknown as Dispatcher;

@@ -1,0 +1,32 @@
+import type { claimFile as claimOnPhone } from './claim';
+import { StorageError } from './problem';
+
+const FOLDER = 'expo-sqlite';
+/** Long enough for the page before a reload to let go. */
+const PATIENCE_MS = 1500;
+
+let tabLock: Promise<void> | undefined;
+
+/**
+ * expo-sqlite holds every file of the site open, for one tab alone. A tab that came second stays without storage until
+ * it is reloaded, since it has started without the stored settings.
+ */
+const lockTab = () =>
+  new Promise<void>((resolve, reject) => {
+    const holdUntilClosed = () => new Promise(() => resolve());
+    navigator.locks
+      .request(FOLDER, { signal: AbortSignal.timeout(PATIENCE_MS) }, holdUntilClosed)
+      .catch((cause: unknown) => reject(new StorageError('other_tab', 'Another tab has the database.', { cause })));
+  });
+
+/** expo-sqlite uses the files it finds in its folder as a pool, and never adds to its first six. */
+async function growPool(fileName: string) {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+  await Promise.all([fileName, `${fileName}-journal`].map((name) => folder.getFileHandle(name, { create: true })));
+}
+
+export const claimFile: typeof claimOnPhone = async (fileName) => {
+  await (tabLock ??= lockTab());
+  await growPool(fileName);
+};

@@ -1,0 +1,17 @@
+CREATE TABLE "local_storage" ("key" varchar(16) primary key not null, "value" text not null);
+CREATE INDEX "local_storage_key_index" on "local_storage" ("key");
+CREATE TABLE "samples" ("id", "_changed", "_status", "taken_at" integer primary key, "weight_ms", "joined_ms", "covers_ms", "interval_ms", "charging", "cpu_approximate", "cpu_percent", "cpu_peak_percent", "ram_used_bytes", "ram_peak_bytes", "ram_total_bytes", "battery_percent", "battery_temp_c", "battery_peak_temp_c", "voltage_v", "current_ma", "thermal_level", "storage_free_bytes", "storage_total_bytes", "core_mhz", "low_memory", "screen_on", "origin", "plug", "battery_health");
+CREATE TABLE "alert_rules" ("id" primary key, "_changed", "_status", "enabled", "threshold", "sustain_seconds", "cooldown_minutes");
+CREATE INDEX "alert_rules__status" on "alert_rules" ("_status");
+CREATE TABLE "alert_events" ("id" primary key, "_changed", "_status", "type", "value", "threshold", "fired_at", "read", "uptime_ms", "boot_count");
+CREATE INDEX "alert_events_fired_at" on "alert_events" ("fired_at");
+CREATE INDEX "alert_events__status" on "alert_events" ("_status");
+CREATE TABLE "reports" ("id" primary key, "_changed", "_status", "created_at", "range_hours", "file_path", "size_bytes", "title");
+CREATE INDEX "reports__status" on "reports" ("_status");
+INSERT INTO "alert_events" VALUES ('event1', '', 'created', 'cpu_high', 93.5, 85, 1772452800000, 0, 3600000, 3);
+INSERT INTO "alert_rules" VALUES ('cpu_high', '', 'created', 1, 85, 60, 30);
+INSERT INTO "local_storage" VALUES ('example', '{"a":1}');
+INSERT INTO "reports" VALUES ('report1', '', 'created', 1772452800000, 24, 'report.pdf', 48000, null);
+INSERT INTO "samples" VALUES ('mm94mtc0', null, 'created', 1772452800000, 60000, null, 60000, 60000, 0, 0, 20.5, 20.5, 4000000000, 4000000000, 8000000000, 80, 30, 30, 4.05, -350, 0, 64000000000, 128000000000, '09000900090009001500150015002100', 0, 1, 'foreground', 'none', 'good');
+INSERT INTO "samples" VALUES ('mm9563s0', null, 'created', 1772453700000, 900000, 900000, 2000, 900000, 0, 0, null, null, 4000000000, 4000000000, 8000000000, 80, 30, 30, 4.05, -350, 0, 64000000000, 128000000000, '09000900090009001500150015002100', 0, 0, 'background', 'none', 'good');
+PRAGMA user_version = 1;

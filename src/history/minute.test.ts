@@ -1,0 +1,79 @@
+import { aReading } from '@/readings/testing/reading';
+import { DAY, HOUR, MINUTE, SECOND } from '@/time';
+import { MinuteCollector, summarize } from './minute';
+import { SAMPLE_TIME as T } from './testing/aSample';
+
+const TIMING = { takenAt: T, coversMs: MINUTE, intervalMs: MINUTE, origin: 'foreground' };
+const summaryOf = (...readings) => summarize(readings.map(aReading), TIMING);
+const core = (mhz) => ({ online: true, mhz, percent: null, approximate: false });
+
+const ticks = (count, { awakeMs = 0, takenAt = T, stepMs = 2 * SECOND } = {}) =>
+  Array.from({ length: count }, (_, tick) =>
+    aReading({ awakeMs: awakeMs + tick * stepMs, takenAt: takenAt + tick * stepMs }),
+  );
+
+function collect(readings) {
+  const collector = new MinuteCollector('foreground');
+  const samples = [...readings.map((reading) => collector.add(reading)), collector.flush(), collector.flush()];
+  return samples.filter(Boolean).map(({ takenAt, coversMs }) => [(takenAt - T) / SECOND, coversMs / SECOND]);
+}
+
+test('a minute holds means, peaks, last levels and the worst states', () => {
+  const sample = summaryOf(
+    { cpuPercent: null, ramUsedBytes: 2e9, batteryTempC: 30, thermalStatus: 'light', cores: [core(300), core(null)] },
+    { cpuPercent: 90, ramUsedBytes: 5e9, batteryTempC: 36, thermalStatus: 'severe', cores: [core(null), core(null)] },
+    { cpuPercent: 10, ramUsedBytes: 2e9, batteryTempC: 33, thermalStatus: 'unknown', cores: [core(900), core(null)] },
+  );
+  expect(sample).toMatchObject({ cpuPercent: 50, cpuPeakPercent: 90, ramUsedBytes: 3e9, ramPeakBytes: 5e9 });
+  expect(sample).toMatchObject({ batteryTempC: 33, batteryPeakTempC: 36, thermalStatus: 'severe' });
+  expect(sample.coreMHz).toEqual([600, null]);
+});
+
+test('a moment of charging, a fault or a guess marks the whole minute', () => {
+  const calm = { batteryStatus: 'discharging', plug: 'none', batteryHealth: 'good', lowMemory: false, screenOn: false };
+  const moment = { batteryStatus: 'charging', plug: 'usb', batteryHealth: 'overheat', lowMemory: true, screenOn: true };
+  expect(
+    summaryOf(calm, { ...moment, cpuPercent: 5, cpuApproximate: true }, { ...calm, batteryPercent: 41 }),
+  ).toMatchObject({
+    charging: true,
+    plug: 'usb',
+    batteryHealth: 'overheat',
+    lowMemory: true,
+    screenOn: true,
+    cpuApproximate: true,
+    batteryPercent: 41,
+  });
+});
+
+test('what was never available stays so', () => {
+  const blank = { cpuPercent: null, batteryTempC: null, voltageV: null, plug: null, screenOn: null };
+  const unknown = { thermalStatus: 'unknown', batteryHealth: 'unknown' };
+  expect(summaryOf({ ...blank, ...unknown })).toMatchObject({ ...blank, ...unknown, cpuPeakPercent: null });
+});
+
+test('a steady value is its own mean, to the last digit', () => {
+  expect(summaryOf(...Array(30).fill({ batteryTempC: 39.9 })).batteryTempC).toBe(39.9);
+});
+
+test('minutes follow one another with no hole, and the rest is a partial minute', () => {
+  expect(collect(ticks(71))).toEqual([
+    [60, 60],
+    [120, 60],
+    [140, 20],
+  ]);
+});
+
+test('a tick that comes a moment early still ends the minute', () => {
+  expect(collect(ticks(31, { stepMs: 1999 }))).toEqual([[59.97, 59.97]]);
+});
+
+test.each([
+  ['sleep', { awakeMs: 22 * SECOND, takenAt: T + HOUR }],
+  ['a stall', { awakeMs: HOUR, takenAt: T + HOUR }],
+  ['a clock set back', { awakeMs: 22 * SECOND, takenAt: T - DAY }],
+])('%s ends the minute, and is not counted as measured', (_, after) => {
+  expect(collect([...ticks(11), ...ticks(6, after)])).toEqual([
+    [20, 20],
+    [(after.takenAt - T) / SECOND + 10, 10],
+  ]);
+});
