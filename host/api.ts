@@ -1,0 +1,75 @@
+import { type, type Type } from 'arktype';
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { streamSSE } from 'hono/streaming';
+import { isProbedPath } from '@/readings/paths';
+import { DAY } from '@/time';
+import type { Feed } from './feed';
+import type { HostRecorder } from './recorder';
+import { Refusal } from './refusal';
+
+const MAX_BODY_BYTES = 4_000_000;
+const MAX_PATHS = 32_768;
+
+const path = type('string').narrow(
+  (text, context) => isProbedPath(text) || context.mustBe('a file that the app reads'),
+);
+const paths = path.array().atMostLength(MAX_PATHS);
+const request = type({ paths, wakeThreads: 'number.integer >= 0' });
+const id = type(/^[a-z\d-]{1,100}$/i);
+const nothing = type({});
+const order = type({
+  id,
+  header: /^[^\n]*$/,
+  request,
+  intervalMs: type('number >= 100').atMost(DAY),
+  limitMs: type('number > 0').atMost(DAY),
+  minFreeBytes: 'number >= 0',
+});
+const lineRange = type({ id, offset: 'number.integer >= 0', maxBytes: 'number.integer > 0' });
+
+/** What modules/hardware/src/hardware.web.ts calls. */
+export function createApi({ source, probe, past }: Feed, recorder: HostRecorder): Hono {
+  const api = new Hono();
+  api.use(
+    bodyLimit({
+      maxSize: MAX_BODY_BYTES,
+      onError: (context) => context.text(`A request may hold ${MAX_BODY_BYTES} bytes at most.`, 413),
+    }),
+  );
+
+  function method<Schema extends Type>(name: string, schema: Schema, run: (input: Schema['infer']) => unknown) {
+    api.post(name, async (context) => {
+      const input = schema(await context.req.json().catch(() => Promise.reject(new Refusal('The body is not JSON.'))));
+      if (input instanceof type.errors) throw new Refusal([...input][0]?.message);
+      return context.json((await run(input)) ?? null);
+    });
+  }
+
+  method('source', nothing, () => source);
+  method('probe/build', nothing, () => probe.getBuild());
+  method('probe/read-once', type({ paths }), (input) => probe.readOnce(input.paths));
+  method('probe/snapshot', request, (input) => probe.snapshot(input));
+
+  method('recorder/start', order, (input) => recorder.start(input));
+  method('recorder/stop', nothing, () => recorder.stop());
+  method('recorder/running-id', nothing, () => recorder.runningId);
+  method('recorder/list-files', nothing, () => recorder.files.list());
+  method('recorder/read-lines', lineRange, (input) => recorder.files.readLines(input.id, input.offset, input.maxBytes));
+  method('recorder/delete-file', type({ id }), (input) => recorder.deleteFile(input.id));
+
+  api.get('recorder/events/:id', (context) =>
+    streamSSE(context, async (stream) => {
+      const gone = new AbortController();
+      stream.onAbort(() => gone.abort());
+      const seen = Number(context.req.header('Last-Event-ID') ?? 0);
+      for await (const { event, count } of recorder.follow(context.req.param('id'), seen, gone.signal)) {
+        await stream.writeSSE({ id: String(count), data: JSON.stringify(event) });
+      }
+    }),
+  );
+
+  if (past) api.get('demo/history', (context) => context.json(past.samples()));
+  api.all('*', (context) => context.notFound());
+  return api;
+}

@@ -1,0 +1,10 @@
+import type { Feed } from '../feed';
+import { openLinuxProbe } from './linux';
+import { openPortableProbe } from './portable';
+
+export function openComputer(): Feed {
+  return {
+    source: { kind: 'computer', dataName: 'computer' },
+    probe: process.platform === 'linux' ? openLinuxProbe() : openPortableProbe(),
+  };
+}

@@ -1,0 +1,24 @@
+import type { FileTexts, Probe, Source } from '@hardware/types';
+import type { Sample } from '@/history/sample';
+
+/** One of the things that the host can show: this computer, the demo phone or a capture. */
+export interface Feed {
+  source: Source;
+  probe: Probe;
+  /** The demo alone comes with a past. */
+  past?: {
+    samples(): Sample[];
+    /** Each finished recording's id, with the text of its file. */
+    recordings(): Record<string, string>;
+  };
+}
+
+/** The texts of those paths that `read` can read. */
+export function readEach(paths: string[], read: (path: string) => string | undefined): FileTexts {
+  const texts: FileTexts = {};
+  for (const path of paths) {
+    const text = read(path);
+    if (text !== undefined) texts[path] = text;
+  }
+  return texts;
+}

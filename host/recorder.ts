@@ -1,0 +1,117 @@
+import { EventEmitter, once } from 'node:events';
+import type { Probe, RecorderEvent, RecordingOrder, StopReason } from '@hardware/types';
+import type { RecordingFiles } from './recordingFiles';
+import { Refusal } from './refusal';
+
+type Order = Omit<RecordingOrder, 'notification'>;
+
+interface Run {
+  id: string;
+  /** How many snapshots are written, and the last of them. */
+  count: number;
+  line: string;
+  stopped?: StopReason;
+}
+
+/** Records in the host, so that a recording goes on with the page hidden or closed. */
+export class HostRecorder {
+  private run?: Run;
+  private finished = Promise.resolve();
+  private stopAsked = false;
+  private wake = () => {};
+  private readonly changes = new EventEmitter().setMaxListeners(0);
+
+  constructor(
+    private readonly probe: Probe,
+    readonly files: RecordingFiles,
+  ) {}
+
+  get runningId(): string | null {
+    return this.run && !this.run.stopped ? this.run.id : null;
+  }
+
+  start(order: Order): void {
+    if (this.runningId !== null) throw new Refusal('Another recording is running.');
+    this.files.begin(order.id, order.header);
+    const run: Run = { id: order.id, count: 0, line: '' };
+    this.run = run;
+    this.stopAsked = false;
+    this.finished = this.record(order, run)
+      .catch(() => 'error' as const)
+      .then((reason) => this.finish(run, reason));
+  }
+
+  stop(): Promise<void> {
+    this.stopAsked = true;
+    this.wake();
+    return this.finished;
+  }
+
+  deleteFile(id: string): void {
+    if (id === this.runningId) throw new Refusal('This recording is still running.');
+    this.files.delete(id);
+  }
+
+  /** The latest snapshot unless `seen` counts it already, then each new one, then the reason for stopping. */
+  async *follow(
+    id: string,
+    seen: number,
+    signal: AbortSignal,
+  ): AsyncGenerator<{ event: RecorderEvent; count: number }> {
+    // A recording that this process does not know ended with the process before it.
+    const run: Run = this.run?.id === id ? this.run : { id, count: 0, line: '', stopped: 'error' };
+    while (!signal.aborted) {
+      if (run.count > seen) {
+        seen = run.count;
+        yield { event: { id, line: run.line }, count: seen };
+      } else if (run.stopped) {
+        yield { event: { id, stopped: run.stopped }, count: seen };
+        return;
+      } else {
+        // It rejects only when the signal aborts, which ends the loop.
+        await once(this.changes, 'change', { signal }).catch(() => {});
+      }
+    }
+  }
+
+  private async record({ request, intervalMs, limitMs, minFreeBytes }: Order, run: Run): Promise<StopReason> {
+    let startedMs: number | undefined;
+    while (!this.stopAsked) {
+      const snapshot = await this.probe.snapshot(request);
+      const line = JSON.stringify(snapshot);
+      this.files.append(run.id, line);
+      run.line = line;
+      run.count += 1;
+      this.changes.emit('change');
+
+      const nowMs = snapshot.elapsedMs ?? snapshot.awakeMs;
+      startedMs ??= nowMs;
+      if (nowMs - startedMs >= limitMs) return 'limit';
+      if (this.files.freeBytes() < minFreeBytes) return 'storage';
+      if (!this.stopAsked) await this.pause(intervalMs);
+    }
+    return 'user';
+  }
+
+  private pause(ms: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, ms);
+      this.wake = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+    });
+  }
+
+  private finish(run: Run, reason: StopReason): void {
+    try {
+      this.files.append(run.id, JSON.stringify({ stopped: reason }));
+      this.files.release(run.id);
+      run.stopped = reason;
+    } catch {
+      // The disk takes no more. The file reads as one whose process was killed.
+      run.stopped = 'error';
+    }
+    this.changes.emit('change');
+  }
+}

@@ -1,0 +1,53 @@
+import { existsSync, rmSync, writeFileSync, mkdirSync } from 'node:fs';
+import { fail, inProject, readJson, run, say, tool } from './project.mjs';
+
+const OLDEST_NODE = '20.19';
+/** There while an install is under way, so that one that was cut short is not taken for a whole one. */
+const UNFINISHED = inProject('.cache', 'install-unfinished');
+/** npm hands its own settings down to scripts, and "global" or "omit" would send this install astray. */
+const HERE = ['--global=false', '--location=project', '--include=dev', '--include=optional', '--dry-run=false'];
+
+function isInstalled() {
+  // npm lists here what it has put in node_modules, as the last step of an install.
+  const record = inProject('node_modules', '.package-lock.json');
+  if (!existsSync(record) || existsSync(UNFINISHED)) return false;
+  const installed = readJson(record).packages;
+  return Object.entries(readJson(inProject('package-lock.json')).packages).every(
+    ([path, { version, optional }]) =>
+      path === '' || optional || (installed[path]?.version === version && existsSync(inProject(path))),
+  );
+}
+
+export function applyPatches() {
+  if (!existsSync(inProject('patches'))) return;
+  if (!run([...tool('patch-package'), '--error-on-fail'])) fail('The patches in patches/ could not be applied.');
+}
+
+/** Installs the locked packages unless they are there. It needs no compiler, and tells whether it installed. */
+export function installPackages() {
+  if (process.versions.node.localeCompare(OLDEST_NODE, 'en', { numeric: true }) < 0) {
+    fail(`This needs Node ${OLDEST_NODE} or later, and found ${process.version}.`);
+  }
+  if (isInstalled()) return false;
+
+  say('Installing packages. This happens once and takes a minute or two…');
+  mkdirSync(inProject('.cache'), { recursive: true });
+  writeFileSync(UNFINISHED, '');
+  const installed =
+    run(['npm', 'ci', '--ignore-scripts', '--no-audit', '--no-fund', ...HERE]) &&
+    // Every install script but that of better-sqlite3, which may compile.
+    run(['npm', 'rebuild', 'esbuild', '@shopify/react-native-skia', ...HERE]);
+  if (!installed) fail('The packages could not be installed: see the messages above.');
+  applyPatches();
+  rmSync(UNFINISHED);
+  return true;
+}
+
+/** Tests and benchmarks run on real SQLite files through better-sqlite3. The app does not use it. */
+export function installSqlite() {
+  const loads = () => run([process.execPath, '-e', "new (require('better-sqlite3'))(':memory:')"], { stdio: 'ignore' });
+  if (loads()) return;
+  say('Building SQLite for the tests. Where it has to be compiled, this takes about two minutes…');
+  run(['npm', 'rebuild', 'better-sqlite3', ...HERE], { env: { JOBS: 'max', ...process.env } });
+  if (!loads()) fail('better-sqlite3 could not be built. It needs Python 3, make and a C++ compiler.');
+}
