@@ -1,0 +1,3 @@
+import { install } from './install.mjs';
+
+await install({ withTestTools: true });

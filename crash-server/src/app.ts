@@ -1,0 +1,42 @@
+import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { secureHeaders } from 'hono/secure-headers';
+import { requireToken } from './auth';
+import { intakeRoutes } from './intake';
+import type { Options } from './options';
+import { assetRoutes } from './page/assets';
+import { pageRoutes } from './page/routes';
+import { sourceMapRoutes } from './sourceMaps';
+import type { Database } from './store/schema';
+
+export function createApp(db: Database, options: Options) {
+  return new Hono()
+    .route('/', intakeRoutes(db, options))
+    .get('/healthz', async (c) => {
+      await db.selectFrom('settings').select('name').execute();
+      return c.text('ok');
+    })
+    .use(
+      secureHeaders({
+        xFrameOptions: 'DENY',
+        strictTransportSecurity: false,
+        // The page has no script, so none may run, whatever a report holds.
+        contentSecurityPolicy: {
+          defaultSrc: ["'none'"],
+          styleSrc: ["'self'"],
+          fontSrc: ["'self'"],
+          formAction: ["'self'"],
+          baseUri: ["'none'"],
+        },
+      }),
+    )
+    .route('/', assetRoutes())
+    .use(requireToken(db))
+    .route('/', sourceMapRoutes(db))
+    .route('/', pageRoutes(db))
+    .onError((error, c) => {
+      if (error instanceof HTTPException) return error.getResponse();
+      console.error(`${c.req.method} ${c.req.routePath}: ${error.message}`);
+      return c.json({ error: 'The server could not do that now. Try again later.' }, 503);
+    });
+}

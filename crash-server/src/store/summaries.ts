@@ -1,0 +1,118 @@
+import { sql } from 'kysely';
+import { titleOf } from '../cause';
+import { DAY, dayOf, RETENTION_DAYS } from '../time';
+import { ALL_CAUSES, type CauseRow, type Database, type Facet, type ReportRow, type TallyRow } from './schema';
+
+/** Whether reports are being added or taken away. */
+type Sign = 1 | -1;
+
+/** Copies of the server that lock rows in one order cannot deadlock. */
+export function inKeyOrder<Row>(rows: Map<string, Row>): Row[] {
+  return [...rows.keys()].sort().map((key) => rows.get(key)!);
+}
+
+/** When the crash happened, or when it arrived if the phone's clock cannot be right. */
+function plausibleTime({ occurred_at, received_at }: ReportRow): number {
+  const age = received_at - occurred_at;
+  return age >= 0 && age < RETENTION_DAYS * DAY ? occurred_at : received_at;
+}
+
+const added = (table: string, column: string) =>
+  sql<number>`${sql.ref(`${table}.${column}`)} + excluded.${sql.ref(column)}`;
+
+async function tallyFacets(tx: Database, reports: ReportRow[], sign: Sign): Promise<void> {
+  const changes = new Map<string, TallyRow>();
+  const count = (cause_id: string, facet: Facet, value: string | null) => {
+    if (value === null) return;
+    const key = `${cause_id} ${facet} ${value}`;
+    const change = changes.get(key);
+    if (change) change.reports += sign;
+    else changes.set(key, { cause_id, facet, value, reports: sign });
+  };
+  for (const report of reports) {
+    const day = dayOf(plausibleTime(report));
+    for (const cause of [report.cause_id, ALL_CAUSES]) {
+      count(cause, 'day', day);
+      count(cause, 'version', report.app_version);
+    }
+    count(report.cause_id, 'model', report.device_model);
+    count(report.cause_id, 'os', report.os_version);
+    count(report.cause_id, 'kind', report.kind);
+  }
+  await tx
+    .insertInto('tallies')
+    .values(inKeyOrder(changes))
+    .onConflict((conflict) =>
+      conflict.columns(['cause_id', 'facet', 'value']).doUpdateSet({ reports: added('tallies', 'reports') }),
+    )
+    .execute();
+  if (sign > 0) return;
+  const causeIds = [ALL_CAUSES, ...new Set(reports.map(({ cause_id }) => cause_id))];
+  await tx.deleteFrom('tallies').where('cause_id', 'in', causeIds).where('reports', '=', 0).execute();
+}
+
+/** Returns a cause's id once for each install that it gained or lost. */
+async function tallyInstalls(tx: Database, reports: ReportRow[], sign: Sign): Promise<string[]> {
+  const changes = new Map<string, { cause_id: string; install_id: string; reports: number }>();
+  for (const { cause_id, install_id } of reports) {
+    const key = cause_id + install_id;
+    changes.set(key, { cause_id, install_id, reports: (changes.get(key)?.reports ?? 0) + sign });
+  }
+  const totals = await tx
+    .insertInto('cause_installs')
+    .values(inKeyOrder(changes))
+    .onConflict((conflict) =>
+      conflict.columns(['cause_id', 'install_id']).doUpdateSet({ reports: added('cause_installs', 'reports') }),
+    )
+    .returningAll()
+    .execute();
+  if (sign > 0) {
+    return totals
+      .filter((total) => total.reports === changes.get(total.cause_id + total.install_id)?.reports)
+      .map(({ cause_id }) => cause_id);
+  }
+  const gone = totals.filter((total) => total.reports === 0);
+  for (const { cause_id, install_id } of gone) {
+    await tx
+      .deleteFrom('cause_installs')
+      .where('cause_id', '=', cause_id)
+      .where('install_id', '=', install_id)
+      .execute();
+  }
+  return gone.map(({ cause_id }) => cause_id);
+}
+
+async function tallyCauses(tx: Database, reports: ReportRow[], installChanges: string[], sign: Sign): Promise<void> {
+  const changes = new Map<string, CauseRow>();
+  for (const { cause_id: id, message, received_at } of reports) {
+    const change = changes.get(id);
+    if (change) change.reports += sign;
+    else changes.set(id, { id, title: titleOf(message), reports: sign, installs: 0, last_received_at: received_at });
+  }
+  for (const id of installChanges) changes.get(id)!.installs += sign;
+  await tx
+    .insertInto('causes')
+    .values(inKeyOrder(changes))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((eb) => ({
+        reports: added('causes', 'reports'),
+        installs: added('causes', 'installs'),
+        // Taken from the newest report, so that no words outlive the report they came from.
+        ...(sign > 0 && { title: eb.ref('excluded.title'), last_received_at: eb.ref('excluded.last_received_at') }),
+      })),
+    )
+    .execute();
+  if (sign > 0) return;
+  await tx
+    .deleteFrom('causes')
+    .where('id', 'in', [...changes.keys()])
+    .where('reports', '=', 0)
+    .execute();
+}
+
+/** Adds reports to the summary tables, or takes them out by the same rules. */
+export async function summarise(tx: Database, reports: ReportRow[], sign: Sign): Promise<void> {
+  if (reports.length === 0) return;
+  await tallyFacets(tx, reports, sign);
+  await tallyCauses(tx, reports, await tallyInstalls(tx, reports, sign), sign);
+}
