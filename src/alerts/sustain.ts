@@ -8,7 +8,7 @@ const LONGEST_GAP_MS = 15 * SECOND;
 /** Follows one stream of readings, and tells which conditions have held for long enough. */
 export class Sustain {
   private previous: Reading | null = null;
-  private readonly heldSince = new Map<AlertType, number>();
+  private readonly holds = new Map<AlertType, { sinceMs: number; threshold: number }>();
 
   /** Even with no sustain time it takes two readings, so one stray value is never enough. */
   follow(reading: Reading, rules: AlertRules): Breach[] {
@@ -18,17 +18,16 @@ export class Sustain {
     const sustained: Breach[] = [];
     for (const type of ALERT_TYPES) {
       const breach = findBreach(rules[type], reading);
-      const since = this.heldSince.get(type);
-      if (!breach) this.heldSince.delete(type);
-      else if (since === undefined) this.heldSince.set(type, reading.awakeMs);
-      else if (reading.awakeMs - since >= rules[type].sustainSeconds * SECOND) sustained.push(breach);
+      const hold = this.holds.get(type);
+      if (!breach) this.holds.delete(type);
+      else if (hold?.threshold !== breach.threshold) this.holds.set(type, { sinceMs: reading.awakeMs, ...breach });
+      else if (reading.awakeMs - hold.sinceMs >= rules[type].sustainSeconds * SECOND) sustained.push(breach);
     }
     return sustained;
   }
 
-  restart(type?: AlertType): void {
-    if (type) this.heldSince.delete(type);
-    else this.heldSince.clear();
+  restart(): void {
+    this.holds.clear();
   }
 }
 
