@@ -62,14 +62,11 @@ test('given a certificate it serves HTTPS', async ({ backend, playwright }) => {
 
 test('a bad start ends with the reason', async ({ backend }) => {
   const data = ['--data', join(backend.folder, 'other')];
-  const faults = [
-    [[], '--data is required'],
-    [[...data, '--port', '80a'], '--port must be a whole number'],
-    [[...data, '--cert', 'cert.pem'], 'both --cert and --key'],
-    [[...data, '--port', new URL(backend.url).port], 'EADDRINUSE'],
-    [data, 'DATABASE_URL must start with postgres', { DATABASE_URL: 'crashes.db' }],
-  ];
-  for (const [args, reason, env] of faults) {
-    await expect(startListener([ENTRY, ...args], env)).rejects.toThrow(new RegExp(`^Ended with 1: .*${reason}`));
-  }
+  const expectRefusal = (args, reason, env = {}) =>
+    expect(startListener([ENTRY, ...args], env)).rejects.toThrow(new RegExp(`^Ended with 1: .*${reason}`));
+  await expectRefusal([], '--data is required');
+  await expectRefusal([...data, '--port', '80a'], '--port must be a whole number');
+  await expectRefusal([...data, '--cert', 'cert.pem'], 'both --cert and --key');
+  await expectRefusal([...data, '--port', new URL(backend.url).port], 'EADDRINUSE');
+  await expectRefusal(data, 'DATABASE_URL must start with postgres', { DATABASE_URL: 'crashes.db' });
 });
