@@ -51,7 +51,7 @@ export class Interpreter {
     const readFile: ReadFile = (path) => snapshot.files?.[path] ?? this.fixed.files[path];
     const online = getOnline(this.cores, readFile);
     const clocks = getCoreFreqs(this.cores, readFile, online).map(toMHz);
-    const usage = this.usage.read(snapshot, readFile, online);
+    const usage = this.usage.read(snapshot, readFile, { online, mhz: clocks, clusters: this.device.clusters });
     const memory = getMemory(snapshot);
     const ramUsedBytes = memory.totalBytes && memory.availBytes && memory.totalBytes - memory.availBytes;
     const swap = getSwap(readFile);

@@ -1,33 +1,27 @@
 import type { FileTexts, Probe, SnapshotRequest } from '@hardware/types';
 import { coreFiles, CORES_TO_TRY, getOnline, listedCores, type CoreFiles } from './cpu/cores';
-import { getIdleCounters } from './cpu/idleCounters';
+import { areRunning, getIdleCounters } from './cpu/idleCounters';
 import { getCpuTimes } from './cpu/procStat';
 import { getDeviceInfo } from './device';
 import { getSwap } from './memory';
 import * as paths from './paths';
 import { findSensors, temperatureIn } from './thermal';
 import type { Device, Survey } from './types';
+import { upTo } from './values';
 
 type Look = (wanted: string[]) => Promise<FileTexts>;
 
-/** Folders cannot be listed, so zones are tried by number until this many in a row are missing. */
-const ZONE_BATCH = 32;
 /** Some sensors take milliseconds to answer, so beside the processor's only a few are read. */
 const MAX_OTHER_ZONES = 8;
 const ZONES_OF_INTEREST = /gpu|g3d|skin|batt|ddr|dram|npu|tpu|nsp|modem|mdm|cam|disp|charg|usb|wifi|wlan/i;
 
-const numbers = (from: number, count: number) => Array.from({ length: count }, (_, at) => from + at);
 const isEmpty = (files: FileTexts) => Object.keys(files).length === 0;
 
 async function surveyZones(readFixed: Look, look: Look): Promise<string[]> {
-  const names: FileTexts = {};
-  for (let from = 0; from < paths.MAX_ZONES; from += ZONE_BATCH) {
-    const found = await readFixed(numbers(from, ZONE_BATCH).map(paths.zoneTypePath));
-    if (isEmpty(found)) break;
-    Object.assign(names, found);
-  }
+  // The folder cannot be listed, so zones are tried by number.
+  const names = await readFixed(upTo(paths.MAX_ZONES).map(paths.zoneTypePath));
   if (!findSensors(names).some(({ onProcessor }) => onProcessor)) {
-    Object.assign(names, await readFixed(numbers(0, paths.MAX_HWMONS).map(paths.hwmonNamePath)));
+    Object.assign(names, await readFixed(upTo(paths.MAX_HWMONS).map(paths.hwmonNamePath)));
   }
   const sensors = findSensors(names);
   const seen = await look(sensors.map(({ path }) => path));
@@ -46,8 +40,10 @@ async function surveyZones(readFixed: Look, look: Look): Promise<string[]> {
 /** An offline core hides its files, so it is taken to have as many idle states as the core with most. */
 async function surveyIdleStates(cores: CoreFiles[], online: boolean[], look: Look): Promise<string[]> {
   const seen = await look(cores.flatMap(({ idleStates }) => idleStates.map(({ time }) => time)));
-  const counts = cores.map((core) => getIdleCounters(core, (path) => seen[path])?.states ?? 0);
-  const most = Math.max(0, ...counts);
+  const counters = cores.map((core) => getIdleCounters(core, (path) => seen[path]));
+  if (!counters.some(areRunning)) return [];
+  const counts = counters.map((core) => core?.states ?? 0);
+  const most = Math.max(...counts);
   return cores.flatMap(({ idleStates }, at) =>
     idleStates.slice(0, (online[at] && counts[at]) || most).flatMap(({ time, count }) => [time, count]),
   );

@@ -1,7 +1,7 @@
 import type { FileTexts, Snapshot } from '@hardware/types';
 import { hwmonNamePath, hwmonTempPath, MAX_HWMONS, MAX_ZONES, zoneTempPath, zoneTypePath } from './paths';
 import { THERMAL_LEVELS, type ReadFile, type ThermalStatus, type Zone } from './types';
-import { integerIn, nameIn, within } from './values';
+import { integerIn, nameIn, upTo, within } from './values';
 
 export function getThermalStatus({ thermalStatus }: Snapshot): ThermalStatus {
   return THERMAL_LEVELS[thermalStatus ?? -1] ?? 'unknown';
@@ -21,7 +21,7 @@ const NOT_A_TEMPERATURE = /trip|limit|thresh|lmh|dcvs|bcl|lvl|[vi]bat|vph|volt|c
 /** The zones whose names promise a temperature. AMD computers show the processor only as a hwmon chip. */
 export function findSensors(files: FileTexts): Sensor[] {
   const named = (count: number, namePath: (at: number) => string, tempPath: (at: number) => string) =>
-    Array.from({ length: count }, (_, at) => at).flatMap((at) => {
+    upTo(count).flatMap((at) => {
       const name = nameIn(files[namePath(at)]);
       if (name === null || NOT_A_TEMPERATURE.test(name)) return [];
       return [{ name, path: tempPath(at), onProcessor: PROCESSOR.test(name) }];

@@ -9,6 +9,9 @@ export function percentOf(part: number | null, whole: number | null): number | n
   return part === null || whole === null ? null : Math.min(100, (part * 100) / whole);
 }
 
+/** 0, 1 … count - 1. */
+export const upTo = (count: number) => Array.from({ length: count }, (_, at) => at);
+
 const INTEGER = /^\s*-?\d{1,16}\s*$/;
 
 /** The content of a file that holds one integer. */
@@ -34,7 +37,7 @@ const MAX_NAME_LENGTH = 120;
 export function nameIn(text: string | null | undefined): string | null {
   const name = text
     ?.slice(0, MAX_NAME_LENGTH)
-    .replace(/[\s\0]+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   return name && name.toLowerCase() !== 'unknown' ? name : null;
 }

@@ -1,11 +1,11 @@
 import type { FileTexts } from '@hardware/types';
 import * as paths from '../paths';
 import type { ReadFile } from '../types';
-import { coresIn, integerIn, within } from '../values';
+import { coresIn, integerIn, upTo, within } from '../values';
 import type { Cpuinfo } from './cpuinfo';
 
 /** How far cores are looked for by number where no list of them can be read. */
-export const CORES_TO_TRY = Array.from({ length: 16 }, (_, core) => core);
+export const CORES_TO_TRY = upTo(16);
 
 export function listedCores(files: FileTexts): number[] | null {
   return coresIn(files[paths.PRESENT_CORES]) ?? coresIn(files[paths.POSSIBLE_CORES]);
@@ -32,7 +32,7 @@ export function coreFiles(core: number): CoreFiles {
     online: paths.coreOnlinePath(core),
     clock: paths.clockPath(core),
     limits: [paths.maxClockPath(core), paths.minClockPath(core), paths.relatedCoresPath(core)],
-    idleStates: Array.from({ length: paths.MAX_IDLE_STATES }, (_, state) => ({
+    idleStates: upTo(paths.MAX_IDLE_STATES).map((state) => ({
       time: paths.idleTimePath(core, state),
       count: paths.idleCountPath(core, state),
     })),

@@ -1,36 +1,105 @@
 import type { Snapshot } from '@hardware/types';
-import type { CpuSource, ReadFile } from '../types';
+import type { Cluster, CpuSource, ReadFile } from '../types';
 import type { CoreFiles } from './cores';
-import { getIdleCounters, IdleTracker, type IdleCounters } from './idleCounters';
+import { areRunning, getIdleCounters } from './idleCounters';
+import { IdleUsage, type CoreSight, type CoreUsage } from './idleUsage';
 import { busyPercent, getCpuTimes, type CpuTimes } from './procStat';
 
+export interface Usage {
+  source: CpuSource | null;
+  percent: number | null;
+  approximate: boolean;
+  cores: (CoreUsage | null)[];
+}
+
+/** The cores' state in one snapshot. Both lists follow the order of the cores. */
+export interface CoreStates {
+  online: boolean[];
+  mhz: (number | null)[];
+  clusters: Cluster[];
+}
+
+interface Look {
+  awakeMs: number;
+  bootCount: Snapshot['bootCount'];
+  times: CpuTimes | null;
+  sights: CoreSight[] | null;
+}
+
+/** In less time, a clock tick or the probe's own work would be a large part of the figure. */
+const MIN_WINDOW_MS = 200;
+
+function rebootedSince(last: Look, { awakeMs, bootCount }: Snapshot): boolean {
+  return awakeMs < last.awakeMs || (bootCount != null && last.bootCount != null && bootCount !== last.bootCount);
+}
+
+function clockPosition(mhz: number | null, cluster: Cluster | undefined): number | null {
+  const [min, max] = [cluster?.minMHz ?? 0, cluster?.maxMHz ?? 0];
+  return mhz === null || max <= min ? null : (mhz - min) / (max - min);
+}
+
+/** Unless half the processor is known to be busy, hunches do not lift the total out of the normal band. */
+const HUNCHES = { trustedFrom: 50, ceiling: 69 };
+
+function meanOf(source: CpuSource | null, cores: (CoreUsage | null)[]): Usage {
+  const measured = cores.filter((core) => core !== null);
+  if (measured.length === 0) return { source, percent: null, approximate: false, cores };
+  const shareOf = (some: CoreUsage[]) => some.reduce((sum, core) => sum + core.percent, 0) / measured.length;
+  const supported = shareOf(measured.filter(({ hunch }) => !hunch));
+  const percent = Math.min(shareOf(measured), supported < HUNCHES.trustedFrom ? HUNCHES.ceiling : 100);
+  return { source, percent, approximate: measured.some(({ approximate }) => approximate), cores };
+}
+
+/** CPU usage between one snapshot and the next: the mean over the cores online at both ends, over awake time. */
 export class UsageMeter {
-  private last: { awakeMs: number; times: CpuTimes | null; idle: (IdleCounters | null)[] } | null = null;
-  private trackers: IdleTracker[];
-  constructor(private cores: CoreFiles[]) {
-    this.trackers = cores.map(() => new IdleTracker());
+  private last: Look | null = null;
+  private readonly idleUsage: IdleUsage;
+
+  constructor(private readonly cores: CoreFiles[]) {
+    this.idleUsage = new IdleUsage(cores.length);
   }
+
   restart() {
     this.last = null;
   }
-  read(snapshot: Snapshot, readFile: ReadFile, online: boolean[]) {
+
+  read(snapshot: Snapshot, readFile: ReadFile, states: CoreStates): Usage {
+    const { awakeMs, bootCount } = snapshot;
     const times = getCpuTimes(readFile);
-    const idle = this.cores.map((core, at) => (times || !online[at] ? null : getIdleCounters(core, readFile)));
-    const source: CpuSource | null = times ? 'proc_stat' : idle.some(Boolean) ? 'idle_counters' : null;
-    const last = this.last;
-    this.last = { awakeMs: snapshot.awakeMs, times, idle };
-    const windowMs = last ? snapshot.awakeMs - last.awakeMs : 0;
-    const cores = this.cores.map(({ core }, at) => {
-      if (!last || windowMs <= 0) return null;
-      const percent = busyPercent(last.times?.cores.get(core), times?.cores.get(core));
-      if (percent !== null) return { percent, approximate: false };
-      const [before, after] = [last.idle[at], idle[at]];
-      return before && after
-        ? this.trackers[at]!.read(before, after, windowMs, !!snapshot.wokeOn?.includes(core))
-        : null;
+    const sights = times ? null : this.sight(snapshot, readFile, states);
+    const idleSource = sights?.some(({ counters }) => areRunning(counters)) ? 'idle_counters' : null;
+    const source = times ? 'proc_stat' : idleSource;
+    const before = this.last && !rebootedSince(this.last, snapshot) ? this.last : null;
+    const lengthMs = awakeMs - (before?.awakeMs ?? awakeMs);
+    // The earlier snapshot is kept, so that the next window covers this one too.
+    if (before && lengthMs < MIN_WINDOW_MS) return meanOf(source, []);
+    this.last = { awakeMs, bootCount, times, sights };
+
+    if (sights) return meanOf(source, this.idleUsage.measure(before?.sights ?? null, sights, lengthMs));
+    if (!times || !before?.times) return meanOf(source, []);
+    return this.fromTimes(before.times, times);
+  }
+
+  private sight({ wokeOn }: Snapshot, readFile: ReadFile, { online, mhz, clusters }: CoreStates): CoreSight[] {
+    return this.cores.map((files, at) => {
+      const cluster = clusters.find(({ cores }) => cores.includes(files.core));
+      return {
+        counters: online[at] ? getIdleCounters(files, readFile) : null,
+        visited: wokeOn?.includes(files.core) ?? false,
+        cluster,
+        clock: clockPosition(mhz[at] ?? null, cluster),
+      };
     });
-    const given = cores.filter((core) => core !== null);
-    const percent = given.length ? given.reduce((sum, core) => sum + core.percent, 0) / given.length : null;
-    return { source, percent, approximate: given.some((core) => core.approximate), cores };
+  }
+
+  private fromTimes(before: CpuTimes, after: CpuTimes): Usage {
+    const cores = this.cores.map(({ core }) => {
+      const percent = busyPercent(before.cores.get(core), after.cores.get(core));
+      return percent === null ? null : { percent, approximate: false };
+    });
+    const usage = meanOf('proc_stat', cores);
+    // The line for all cores jumps when one goes offline, so it serves only where there are no others.
+    const hasCoreLines = this.cores.some(({ core }) => after.cores.has(core));
+    return hasCoreLines ? usage : { ...usage, percent: busyPercent(before.all, after.all) };
   }
 }

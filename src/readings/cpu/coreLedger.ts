@@ -1,0 +1,98 @@
+import type { IdleCounters } from './idleCounters';
+
+/** What a core was doing in the time that its counters leave unexplained. */
+export type Activity = 'busy' | 'asleep';
+
+/** One core between two snapshots. */
+export interface Window {
+  lengthMs: number;
+  /** The share of the window that was not credited as idle: work, or a sleep that has not ended. */
+  unexplained: number;
+  wakeUps: number;
+  /** No counter moved: the core worked throughout, or slept throughout. */
+  silent: boolean;
+  /** It woke often, and much as in the window before, so no long sleep hides in it. */
+  steady: boolean;
+}
+
+/** The counters are read a little after the snapshot's clock. */
+const SKEW_MS = 25;
+const WAKE_UPS_PER_SECOND = { frequent: 10, constant: 25 };
+/** A core that is taken to be asleep is still charged this much work for each time it woke. */
+const WORK_PER_WAKE_UP_MS = 10;
+/** A smaller share of a window is not worth a guess. */
+export const NEGLIGIBLE = 0.1;
+/** How many visits in a row it takes to trust the wake again with a core that it has missed. */
+const VISITS_TO_FORGIVE = 15;
+
+function isSteady(now: Omit<Window, 'steady'>, before: Omit<Window, 'steady'>): boolean {
+  const perSecond = ({ wakeUps, lengthMs }: typeof now) => (wakeUps * 1000) / lengthMs;
+  // A sleep at the end of the window would have cost it wake-ups, and shown as a rise in load.
+  if (perSecond(now) < Math.max(WAKE_UPS_PER_SECOND.frequent, perSecond(before) / 2)) return false;
+  return perSecond(now) >= WAKE_UPS_PER_SECOND.constant || now.unexplained - before.unexplained <= NEGLIGIBLE;
+}
+
+/** Keeps one core's account of idle time that was assumed, and settles it when the kernel credits the truth. */
+export class CoreLedger {
+  /** The guess made for the previous window. */
+  guess: Activity | null = null;
+  /** What its last silence turned out to be. */
+  habit: Activity | null = null;
+  /** It was seen to sleep, and cannot wake without its counters moving. */
+  resting = false;
+  silentForMs = 0;
+  private visitsOwed = 0;
+  private assumedIdleMs = 0;
+  private last: Window | null = null;
+
+  /** The wake has been seen to leave this core asleep. */
+  get missed() {
+    return this.visitsOwed > 0;
+  }
+
+  /** Drops the open account, and keeps what was learned about the core. */
+  forget() {
+    this.guess = null;
+    this.resting = false;
+    this.silentForMs = 0;
+    this.assumedIdleMs = 0;
+    this.last = null;
+  }
+
+  /** Null if the counters went backwards, as they do when a driver resets them, or have never run. */
+  open(before: IdleCounters, after: IdleCounters, lengthMs: number, visited: boolean): Window | null {
+    const creditedMs = after.idleMs - before.idleMs;
+    const wakeUps = after.wakeUps - before.wakeUps;
+    if (creditedMs < 0 || wakeUps < 0 || after.states !== before.states || after.idleMs === 0) return null;
+    if (this.missed) this.visitsOwed = visited ? this.visitsOwed - 1 : VISITS_TO_FORGIVE;
+    const silent = creditedMs === 0 && wakeUps === 0;
+    const idleMs = silent ? 0 : this.settle(creditedMs, lengthMs);
+    const window = { lengthMs, unexplained: 1 - idleMs / lengthMs, wakeUps, silent };
+    this.last = { ...window, steady: isSteady(window, this.last ?? window) };
+    this.silentForMs = silent ? this.silentForMs + lengthMs : 0;
+    this.resting &&= silent && !visited;
+    return this.last;
+  }
+
+  /** A null guess means that the counters tell all. */
+  close({ lengthMs, unexplained, wakeUps, silent }: Window, guess: Activity | null) {
+    const busy = guess === 'asleep' ? Math.min(unexplained, (wakeUps * WORK_PER_WAKE_UP_MS) / lengthMs) : unexplained;
+    // The credit was split between windows by what the earlier ones assumed.
+    const restsOnEarlierGuess = !silent && this.assumedIdleMs > NEGLIGIBLE * lengthMs;
+    const stillAssumedMs = silent && guess === 'asleep' ? this.assumedIdleMs : 0;
+    this.assumedIdleMs = stillAssumedMs + (unexplained - busy) * lengthMs;
+    this.guess = guess;
+    return { percent: busy * 100, approximate: guess !== null || restsOnEarlierGuess };
+  }
+
+  /** Returns the part of the credit that falls in this window. */
+  private settle(creditedMs: number, lengthMs: number): number {
+    const sleptBefore = creditedMs > lengthMs + SKEW_MS;
+    if (sleptBefore) this.visitsOwed = VISITS_TO_FORGIVE;
+    // A sleep through the silent windows would have been credited whole.
+    if (creditedMs < this.silentForMs) this.habit = 'busy';
+    else if (creditedMs > lengthMs * (2 - NEGLIGIBLE)) this.habit = 'asleep';
+    const earlierMs = Math.max(this.assumedIdleMs, sleptBefore ? this.silentForMs : 0);
+    return Math.min(lengthMs, creditedMs >= earlierMs ? creditedMs - earlierMs : creditedMs);
+  }
+}
