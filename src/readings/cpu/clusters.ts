@@ -40,8 +40,9 @@ function withSiblings(own: CoreFacts, all: CoreFacts[]): CoreFacts {
     ...all.filter(({ core, related }) => related.includes(own.core) || own.related.includes(core)),
   ];
   // Where every core has a clock of its own, equal cores have equal limits.
+  const ownClocks = all.every(({ related }) => related.length <= 1);
   const twins = all.filter(
-    ({ related, design }) => related.length === 1 && designKey(design) === designKey(own.design),
+    ({ related, design }) => ownClocks && related.length === 1 && designKey(design) === designKey(own.design),
   );
   const limits = [...siblings, ...twins].find(({ maxMHz }) => maxMHz !== null) ?? own;
   const design = siblings.find((sibling) => sibling.design)?.design ?? null;
