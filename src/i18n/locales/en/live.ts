@@ -5,7 +5,6 @@ export const shell = {
   replay: 'Replay of {{name}}, not live readings',
   unread_one: '{{tab}}, {{count}} unread',
   unread_other: '{{tab}}, {{count}} unread',
-  waiting: 'Waiting for the monitor. If it does not come, check that it is still running.',
   notFound: 'There is no such screen',
 } as const;
 

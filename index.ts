@@ -1,0 +1,3 @@
+// First, so that it sees a crash in anything after it.
+import '@/crash/start';
+import 'expo-router/entry';

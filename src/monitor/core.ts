@@ -1,0 +1,68 @@
+import type { Hardware, Source } from '@hardware/types';
+import { computed, observable, runInAction, type IComputedValue, compareStructural } from 'mobx';
+import { openStore, type Store } from '@/database/store';
+import { languageOf } from '@/i18n/languages';
+import { createLocale, type Locale } from '@/i18n/locale';
+import { Settings } from '@/settings/settings';
+import type { Clock } from '@/time';
+import { Sensor } from './sensor';
+
+/** The system's language, clock and region settings. */
+export interface PhoneHabits {
+  tags: string[];
+  regionCode: string | null;
+  uses24HourClock: boolean | null;
+  timeZone: string | null;
+}
+
+export type ServiceClass<T> = new (core: Core) => T;
+
+/** What every feature stands on. It holds no screen code, so a background start can use it. */
+export class Core {
+  readonly store: Store;
+  readonly settings: Settings;
+  readonly sensor: Sensor;
+  private readonly services = new Map<ServiceClass<unknown>, unknown>();
+  private readonly observedHabits;
+  private readonly observedLocale: IComputedValue<Locale>;
+
+  constructor(
+    readonly source: Source,
+    readonly hardware: Hardware,
+    readonly clock: Clock,
+    private readonly readHabits: () => PhoneHabits,
+  ) {
+    this.store = openStore(source.dataName);
+    this.settings = new Settings(this.store);
+    this.sensor = new Sensor(hardware.probe, this.store);
+    this.observedHabits = observable.box(readHabits(), { deep: false, equals: compareStructural });
+    this.observedLocale = computed(() => this.createLocale(), { keepAlive: true });
+  }
+
+  /** Observable: a new object whenever the language, the unit or the phone's habits change. */
+  get locale(): Locale {
+    return this.observedLocale.get();
+  }
+
+  get habits(): PhoneHabits {
+    return this.observedHabits.get();
+  }
+
+  /** The system's settings can change while the app is away. */
+  refreshHabits() {
+    runInAction(() => this.observedHabits.set(this.readHabits()));
+  }
+
+  /** The one instance of a service, made when it is first asked for. */
+  service<T>(Service: ServiceClass<T>): T {
+    if (!this.services.has(Service)) this.services.set(Service, new Service(this));
+    return this.services.get(Service) as T;
+  }
+
+  private createLocale() {
+    const { language, tempUnit } = this.settings;
+    const { tags, uses24HourClock } = this.habits;
+    const chosen = language === 'system' ? (tags.map(languageOf).find(Boolean) ?? 'en') : language;
+    return createLocale({ language: chosen, tempUnit, phoneTags: tags, uses24HourClock });
+  }
+}

@@ -1,0 +1,24 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import { crashReporter } from '@/crash/reporter';
+import type { Core } from './core';
+import { Sampler } from './sampler';
+import { FOREGROUND_SERVICES } from './services';
+
+/** Samples while the app is visible. Returns the function that stops it. */
+export function startForeground(core: Core) {
+  const participants = FOREGROUND_SERVICES.map((Service) => core.service(Service));
+  const sampler = new Sampler(core, participants, (error) => crashReporter.capture(error));
+
+  function follow(state: AppStateStatus) {
+    if (state === 'background') return sampler.pause();
+    core.refreshHabits();
+    sampler.resume();
+  }
+
+  follow(AppState.currentState);
+  const subscription = AppState.addEventListener('change', follow);
+  return () => {
+    subscription.remove();
+    sampler.pause();
+  };
+}

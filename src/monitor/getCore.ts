@@ -1,0 +1,33 @@
+import { hardware } from '@hardware/hardware';
+import { getCalendars, getLocales } from 'expo-localization';
+import { systemClock } from '@/time';
+import { Core, type PhoneHabits } from './core';
+
+function readHabits(): PhoneHabits {
+  const locales = getLocales();
+  const [{ uses24hourClock, timeZone }] = getCalendars();
+  return {
+    tags: locales.map(({ languageTag }) => languageTag),
+    regionCode: locales[0].regionCode,
+    uses24HourClock: uses24hourClock,
+    timeZone,
+  };
+}
+
+/** A new core on this device's hardware, with its settings loaded. */
+export async function openCore(): Promise<Core> {
+  const core = new Core(await hardware.system.getSource(), hardware, systemClock, readHabits);
+  // Live views go on without a database; the store's `problem` says what is wrong with it.
+  await core.settings.load().catch(() => {});
+  return core;
+}
+
+let opening: Promise<Core> | undefined;
+
+/** The core that screens and background runs share within one JavaScript runtime. */
+export function getCore(): Promise<Core> {
+  return (opening ??= openCore().catch((error: unknown) => {
+    opening = undefined;
+    throw error;
+  }));
+}

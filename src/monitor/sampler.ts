@@ -1,0 +1,73 @@
+import type { Reading } from '@/readings/types';
+import { SECOND } from '@/time';
+import type { Core } from './core';
+
+export const TICK_MS = 2 * SECOND;
+/** A probe that has not answered by then has hung. */
+const PATIENCE_MS = 3 * SECOND;
+
+/** What a service implements to take part in foreground sampling. */
+export interface Participant {
+  onResume?(): void;
+  onReading?(reading: Reading): void;
+  /** The probe failed or hung, so the next reading will not follow on from the last. */
+  onStale?(): void;
+  onPause?(): void;
+}
+
+/** Takes a reading every two seconds between `resume` and `pause`. */
+export class Sampler {
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  /** Stands for the tick under way. An answer to any other comes too late, and is dropped. */
+  private turn: object | null = null;
+
+  constructor(
+    private readonly core: Pick<Core, 'sensor' | 'clock'>,
+    private readonly participants: Participant[],
+    private readonly onFault: (error: unknown) => void,
+  ) {}
+
+  resume() {
+    if (this.turn) return;
+    this.core.sensor.restart();
+    this.tell((participant) => participant.onResume?.());
+    this.tick();
+  }
+
+  pause() {
+    if (!this.turn) return;
+    this.turn = null;
+    clearTimeout(this.timer);
+    this.tell((participant) => participant.onPause?.());
+  }
+
+  private tick() {
+    const { sensor, clock } = this.core;
+    const turn = (this.turn = {});
+    const startedMs = clock.monotonicMs();
+    const finish = (reading: Reading | null) => {
+      if (this.turn !== turn) return;
+      this.turn = {};
+      clearTimeout(this.timer);
+      this.timer = setTimeout(() => this.tick(), Math.max(TICK_MS - (clock.monotonicMs() - startedMs), TICK_MS / 2));
+      if (!reading) sensor.restart();
+      this.tell((participant) => (reading ? participant.onReading?.(reading) : participant.onStale?.()));
+    };
+    this.timer = setTimeout(() => finish(null), PATIENCE_MS);
+    sensor
+      .takeSnapshot()
+      .then((snapshot) => (this.turn === turn ? sensor.interpret(snapshot) : null))
+      .then(finish, () => finish(null));
+  }
+
+  /** One participant's fault does not keep the reading from the others. */
+  private tell(message: (participant: Participant) => void) {
+    for (const participant of this.participants) {
+      try {
+        message(participant);
+      } catch (error) {
+        this.onFault(error);
+      }
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import type { Probe, Snapshot } from '@hardware/types';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import type { Store } from '@/database/store';
+import { parseCalibration } from '@/readings/calibration';
+import { Interpreter } from '@/readings/interpreter';
+import { surveyDevice } from '@/readings/survey';
+import type { Device, Reading, Survey } from '@/readings/types';
+
+const CALIBRATION_KEY = 'calibration';
+
+/** The probe and its interpreter. It surveys the device at the first reading, and again if that failed. */
+export class Sensor {
+  survey: Survey | null = null;
+  device: Device | null = null;
+  private interpreter: Interpreter | null = null;
+
+  constructor(
+    private readonly probe: Probe,
+    private readonly store: Store,
+  ) {
+    makeObservable(this, { survey: observableRef, device: observableRef });
+  }
+
+  /** What has been learned of this phone's battery units. */
+  get calibration() {
+    return this.interpreter?.calibration;
+  }
+
+  async getSurvey(): Promise<Survey> {
+    if (this.survey) return this.survey;
+    const [survey, learned] = await Promise.all([
+      surveyDevice(this.probe),
+      this.store.getValue(CALIBRATION_KEY).catch(() => null),
+    ]);
+    return runInAction(() => {
+      this.interpreter ??= new Interpreter(survey, parseCalibration(learned));
+      this.device = this.interpreter.device;
+      return (this.survey ??= survey);
+    });
+  }
+
+  async takeSnapshot(): Promise<Snapshot> {
+    return this.probe.snapshot((this.survey ?? (await this.getSurvey())).request);
+  }
+
+  /** Takes what `takeSnapshot` gave, in order. */
+  interpret(snapshot: Snapshot): Reading {
+    const interpreter = this.interpreter!;
+    const known = interpreter.calibration;
+    const reading = interpreter.read(snapshot);
+    // The store shows a failed write itself, and the units are learned again.
+    if (interpreter.calibration !== known) this.store.setValue(CALIBRATION_KEY, interpreter.calibration).catch(() => {});
+    return reading;
+  }
+
+  async read(): Promise<Reading> {
+    return this.interpret(await this.takeSnapshot());
+  }
+
+  /** Forgets the last snapshot, so that no figure spans a pause. */
+  restart() {
+    this.interpreter?.restart();
+  }
+}

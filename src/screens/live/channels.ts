@@ -1,0 +1,97 @@
+import { batteryStatus, loadStatus, storageStatus, temperatureStatus, type Status } from '@/health/status';
+import type { Locale } from '@/i18n/locale';
+import type { LiveStore } from '@/monitor/liveStore';
+import type { Reading } from '@/readings/types';
+import type { IconName } from '@/ui/glyphs';
+import type { Channel } from '@/ui/tokens';
+
+interface ChannelFacts {
+  icon: IconName;
+  route: string;
+  value(reading: Reading): number | null;
+  status(reading: Reading): Status | null;
+  /** The least a sparkline's height stands for, so that noise does not look like an event. */
+  leastRange: number;
+}
+
+export const CHANNELS: Record<Channel, ChannelFacts> = {
+  cpu: {
+    icon: 'cpu',
+    route: '/cpu',
+    value: (reading) => reading.cpuPercent,
+    status: (reading) => loadStatus(reading.cpuPercent),
+    leastRange: 100,
+  },
+  ram: {
+    icon: 'memory',
+    route: '/ram',
+    value: (reading) => reading.ramPercent,
+    status: (reading) => loadStatus(reading.ramPercent),
+    leastRange: 10,
+  },
+  temperature: {
+    icon: 'thermometer-simple',
+    route: '/battery',
+    value: (reading) => reading.batteryTempC,
+    status: (reading) => temperatureStatus(reading.batteryTempC),
+    leastRange: 3,
+  },
+  battery: {
+    icon: 'battery-high',
+    route: '/battery',
+    value: (reading) => reading.batteryPercent,
+    status: (reading) => batteryStatus(reading.batteryHealth),
+    leastRange: 6,
+  },
+  storage: {
+    icon: 'hard-drives',
+    route: '/storage',
+    value: (reading) => reading.storageFreePercent,
+    status: (reading) => storageStatus(reading.storageFreePercent),
+    leastRange: 100,
+  },
+};
+
+export interface ChannelView {
+  /** Null when there is no figure; `word` then says why. */
+  figure: string | null;
+  word: string | null;
+  status: Status | null;
+}
+
+function statusWord(channel: Channel, status: Status, { batteryHealth }: Reading, { t }: Locale) {
+  if (status === 'high' && channel === 'storage') return t('status.low');
+  if (status === 'high' && channel === 'battery' && batteryHealth !== 'unknown') {
+    return t(`batteryHealth.${batteryHealth}`);
+  }
+  return t(`status.${status}`);
+}
+
+/** Why there is nothing to show: the probe is silent, a figure is on its way, or the device does not give it. */
+export function absenceWord({ state }: LiveStore, { t }: Locale, onItsWay = false) {
+  if (state === 'stale') return t('live.stale');
+  return state === 'waiting' || onItsWay ? t('live.measuring') : t('common.notAvailable');
+}
+
+export function viewChannel(channel: Channel, live: LiveStore, locale: Locale): ChannelView {
+  const { reading } = live;
+  const value = reading && CHANNELS[channel].value(reading);
+  const status = reading && CHANNELS[channel].status(reading);
+  const word = reading && status && statusWord(channel, status, reading, locale);
+  if (!reading || value === null) {
+    if (status === 'high') return { figure: null, word, status };
+    const onItsWay = channel === 'cpu' && live.settling && reading?.cpuSource != null;
+    return { figure: null, word: absenceWord(live, locale, onItsWay), status: null };
+  }
+  const figure = channel === 'temperature' ? locale.temperature(value) : locale.percent(value);
+  return { figure: locale.approximately(figure, channel === 'cpu' && reading.cpuApproximate), word, status };
+}
+
+/** "CPU, 42 %, normal". */
+export function speakChannel(name: string, { figure, word }: ChannelView, { t, language }: Locale) {
+  const status = word?.toLocaleLowerCase(language);
+  if (figure !== null && status !== undefined) return t('live.spoken', { name, value: figure, status });
+  return t('live.spokenState', { name, status: figure ?? status ?? '' });
+}
+
+export const isWrong = (status: Status | null) => status === 'elevated' || status === 'high';

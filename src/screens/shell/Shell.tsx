@@ -1,0 +1,55 @@
+import { DefaultTheme, LocaleProvider, Stack, ThemeProvider, useSegments } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { crashReporter } from '@/crash/reporter';
+import type { Core } from '@/monitor/core';
+import { startForeground } from '@/monitor/foreground';
+import { Direction } from '@/ui/Direction';
+import { useColors } from '@/ui/theme';
+import { LocaleContext } from '@/ui/useLocale';
+import { CoreContext } from '../useCore';
+import { applyLanguage } from './applyLanguage';
+import { SourceBanner } from './SourceBanner';
+
+function Breadcrumbs() {
+  const screen = `/${useSegments().join('/')}`;
+  useEffect(() => crashReporter.breadcrumb(screen), [screen]);
+  return null;
+}
+
+export const Shell = observer(function Shell({ core }: { core: Core }) {
+  const { locale } = core;
+  const { ground } = useColors();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
+  useEffect(() => startForeground(core), [core]);
+  useEffect(() => applyLanguage(locale, core.store), [locale, core]);
+
+  return (
+    <CoreContext value={core}>
+      <LocaleContext value={locale}>
+        <ThemeProvider value={theme}>
+          <LocaleProvider direction={locale.rtl ? 'rtl' : 'ltr'}>
+            <GestureHandlerRootView style={[styles.fill, { backgroundColor: ground }]}>
+              <StatusBar style="auto" />
+              <Breadcrumbs />
+              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+                  <Direction role="main" rtl={locale.rtl} style={styles.fill}>
+                    <SourceBanner />
+                    <Stack screenOptions={{ headerShown: false }} />
+                  </Direction>
+                </SafeAreaView>
+              </KeyboardAvoidingView>
+            </GestureHandlerRootView>
+          </LocaleProvider>
+        </ThemeProvider>
+      </LocaleContext>
+    </CoreContext>
+  );
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+import { makeObservable, observable, runInAction } from 'mobx';
+import type { Store } from '@/database/store';
+import { LANGUAGE_CODES, type Language } from '@/i18n/languages';
+import type { TempUnit } from '@/i18n/temperature';
+
+export const BACKGROUND_INTERVALS_MIN = [15, 30, 60] as const;
+
+/** Consent to crash reporting is not here: it must be readable when the database is not. */
+export interface SettingValues {
+  backgroundIntervalMin: (typeof BACKGROUND_INTERVALS_MIN)[number];
+  tempUnit: TempUnit;
+  language: Language | 'system';
+  onboardingDone: boolean;
+}
+
+const ALLOWED = {
+  backgroundIntervalMin: type.enumerated(...BACKGROUND_INTERVALS_MIN),
+  tempUnit: type("'C' | 'F'"),
+  language: type.enumerated('system', ...LANGUAGE_CODES),
+  onboardingDone: type('boolean'),
+};
+const NAMES = Object.keys(ALLOWED) as (keyof SettingValues)[];
+
+/** Observable. Each setting is stored under a key of its own, so saving one never overwrites another. */
+export class Settings implements SettingValues {
+  backgroundIntervalMin: SettingValues['backgroundIntervalMin'] = 15;
+  tempUnit: TempUnit = 'C';
+  language: SettingValues['language'] = 'system';
+  onboardingDone = false;
+
+  constructor(private readonly store: Store) {
+    makeObservable(this, {
+      backgroundIntervalMin: observable,
+      tempUnit: observable,
+      language: observable,
+      onboardingDone: observable,
+    });
+  }
+
+  async load() {
+    const stored = await Promise.all(NAMES.map((name) => this.store.getValue(`settings.${name}`)));
+    runInAction(() => {
+      NAMES.forEach((name, at) => ALLOWED[name].allows(stored[at]) && Object.assign(this, { [name]: stored[at] }));
+    });
+  }
+
+  /** Takes effect at once. If it cannot be stored, it rejects and the choice lasts until the app closes. */
+  async set<Name extends keyof SettingValues>(name: Name, value: SettingValues[Name]) {
+    runInAction(() => Object.assign(this, { [name]: value }));
+    await this.store.setValue(`settings.${name}`, value);
+  }
+}

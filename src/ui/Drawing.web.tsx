@@ -1,0 +1,40 @@
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import { useEffect, useRef } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { drawWithPen, type DrawingProps } from './pen';
+
+// Numbers show while the WebAssembly is still on its way.
+const loadingSkia = LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(() => JsiSkApi(CanvasKit));
+
+/**
+ * Skia draws into memory here. Its own web view takes one of a page's few WebGL contexts and polls on every frame,
+ * which a picture that changes every two seconds does not repay.
+ */
+export function Drawing({ width, height, draw, style, testID }: DrawingProps) {
+  const element = useRef<HTMLCanvasElement>(null);
+  const scale = PixelRatio.get();
+  const pixels = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+
+  useEffect(() => {
+    let current = true;
+    void loadingSkia.then((skia) => {
+      const surface = current && element.current?.width && CanvasKit.MakeSWCanvasSurface(element.current);
+      if (!surface) return;
+      const canvas = new JsiSkCanvas(CanvasKit, surface.getCanvas());
+      canvas.clear(skia.Color('#00000000'));
+      canvas.scale(scale, scale);
+      drawWithPen(skia, canvas, draw);
+      surface.flush();
+      surface.dispose();
+    });
+    return () => void (current = false);
+  }, [draw, scale, width, height]);
+
+  return (
+    <View aria-hidden testID={testID} style={[{ width, height }, style]}>
+      <canvas ref={element} {...pixels} style={{ width, height }} />
+    </View>
+  );
+}
