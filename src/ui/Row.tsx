@@ -20,12 +20,13 @@ interface FactRowProps {
 export function FactRow({ label, value, color = 'text', testID }: FactRowProps) {
   const { t } = useLocale();
   const styles = useStyles();
+  const ink = value === null ? 'muted' : color;
   return (
     <View accessible testID={testID} style={[styles.row, styles.fact]}>
       <Text color="muted" style={styles.shrink}>
         {label}
       </Text>
-      <Text variant={value === null ? 'body' : 'label'} color={value === null ? 'muted' : color} style={styles.shrink}>
+      <Text variant={ink === 'muted' ? 'body' : 'label'} color={ink} style={styles.shrink}>
         {value ?? t('common.notAvailable')}
       </Text>
     </View>

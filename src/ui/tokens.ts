@@ -60,6 +60,7 @@ export const darkColors: Colors = {
 export const typeScale = {
   hero: { size: 64, line: 72, face: 'numeral', growth: 1.2 },
   display: { size: 40, line: 46, face: 'numeral', growth: 1.4 },
+  dial: { size: 32, line: 36, face: 'numeral', growth: 1 },
   figure: { size: 22, line: 28, face: 'numeral', growth: 1.7 },
   title: { size: 26, line: 32, face: 'strong', growth: 1.3 },
   heading: { size: 18, line: 24, face: 'strong', growth: 1.8 },

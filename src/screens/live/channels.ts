@@ -94,4 +94,3 @@ export function speakChannel(name: string, { figure, word }: ChannelView, { t, l
   return t('live.spokenState', { name, status: figure ?? status ?? '' });
 }
 
-export const isWrong = (status: Status | null) => status === 'elevated' || status === 'high';

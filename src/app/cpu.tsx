@@ -1,0 +1,1 @@
+export { CpuScreen as default } from '@/screens/cpu/CpuScreen';

@@ -1,0 +1,1 @@
+export { RamScreen as default } from '@/screens/ram/RamScreen';
