@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'ark',
   '@ark',
   'mobx',
+  '@phosphor-icons',
 ];
 
 const shared = {

@@ -50,7 +50,8 @@ export class Sensor {
     const reading = interpreter.read(snapshot);
     if (interpreter.device !== this.device) runInAction(() => (this.device = interpreter.device));
     // The store shows a failed write itself, and the units are learned again.
-    if (interpreter.calibration !== known) this.store.setValue(CALIBRATION_KEY, interpreter.calibration).catch(() => {});
+    if (interpreter.calibration !== known)
+      this.store.setValue(CALIBRATION_KEY, interpreter.calibration).catch(() => {});
     return reading;
   }
 

@@ -40,7 +40,11 @@ export function Button({ label, icon, kind = 'primary', busy, disabled, style, .
       style={[styles.button, fill && { backgroundColor: colors[fill] }, disabled && styles.disabled, style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} size={20} color={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={ink} />
+      )}
       <Text variant="label" color={ink} center style={styles.label}>
         {label}
       </Text>

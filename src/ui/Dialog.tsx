@@ -32,7 +32,12 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
             {message !== undefined && <Text color="muted">{message}</Text>}
             {children}
             <View style={styles.buttons}>
-              <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.grow} />
+              <Button
+                kind="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+                style={styles.grow}
+              />
               {confirm && (
                 <Button
                   testID="dialog-confirm"

@@ -1,3 +1,4 @@
+import type { Skia } from '@shopify/react-native-skia';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
@@ -6,7 +7,10 @@ import { PixelRatio, View } from 'react-native';
 import { drawWithPen, type DrawingProps } from './pen';
 
 // Numbers show while the WebAssembly is still on its way.
-const loadingSkia = LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(() => JsiSkApi(CanvasKit));
+const loadingSkia = LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(
+  // The package declares the same types twice, and their enums do not mix.
+  () => JsiSkApi(CanvasKit) as unknown as typeof Skia,
+);
 
 /**
  * Skia draws into memory here. Its own web view takes one of a page's few WebGL contexts and polls on every frame,

@@ -61,7 +61,9 @@ export function drawWithPen(skia: typeof Skia, canvas: SkCanvas, draw: DrawingPr
     fade(shape, from, to) {
       const paint = paintOf('#000000');
       const colors = [skia.Color(from.color), skia.Color(to.color)];
-      paint.setShader(keep(skia.Shader.MakeLinearGradient({ x: 0, y: from.y }, { x: 0, y: to.y }, colors, null, CLAMP)));
+      paint.setShader(
+        keep(skia.Shader.MakeLinearGradient({ x: 0, y: from.y }, { x: 0, y: to.y }, colors, null, CLAMP)),
+      );
       drawShape(shape, paint);
     },
     rect: (x, y, width, height, color) => canvas.drawRect({ x, y, width, height }, paintOf(color)),

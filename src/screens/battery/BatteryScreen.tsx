@@ -31,9 +31,15 @@ function Power() {
         isFault={(health) => health !== 'good'}
       />
       <LiveFact label={t('metric.voltage')} pick={({ voltageV }) => voltageV} format={(v) => quantity('volts', v, 2)} />
-      <LiveFact label={t('metric.current')} pick={({ currentMa }) => currentMa} format={(ma) => quantity('milliamps', ma)} />
+      <LiveFact
+        label={t('metric.current')}
+        pick={({ currentMa }) => currentMa}
+        format={(ma) => quantity('milliamps', ma)}
+      />
       <LiveFact label={t('metric.power')} pick={({ powerW }) => powerW} format={(w) => quantity('watts', w, 1)} />
-      {charging && <LiveFact label={t('battery.timeToFull')} pick={({ timeToFullMs }) => timeToFullMs} format={duration} />}
+      {charging && (
+        <LiveFact label={t('battery.timeToFull')} pick={({ timeToFullMs }) => timeToFullMs} format={duration} />
+      )}
     </Panel>
   );
 }

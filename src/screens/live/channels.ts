@@ -93,4 +93,3 @@ export function speakChannel(name: string, { figure, word }: ChannelView, { t, l
   if (figure !== null && status !== undefined) return t('live.spoken', { name, value: figure, status });
   return t('live.spokenState', { name, status: figure ?? status ?? '' });
 }
-

@@ -26,7 +26,9 @@ export function RamScreen() {
               used === null || total === null ? null : { used, total }
             }
             format={({ used, total }) =>
-              total === 0 ? t('memory.noSwap') : t('memory.swapUsed', { used: gigabytes(used), total: gigabytes(total) })
+              total === 0
+                ? t('memory.noSwap')
+                : t('memory.swapUsed', { used: gigabytes(used), total: gigabytes(total) })
             }
           />
           <LiveFact

@@ -67,7 +67,8 @@ export const battery = {
   capacity: 'Capacity',
   heat: 'Heat',
   headroom: 'Thermal headroom used',
-  heatNote: 'Thermal status is the system’s own word on throttling. When headroom used reaches {{limit}}, throttling is severe.',
+  heatNote:
+    'Thermal status is the system’s own word on throttling. When headroom used reaches {{limit}}, throttling is severe.',
   zones: 'Sensors',
   showZones: 'Show all ({{total}})',
   hideZones: 'Show fewer',
@@ -87,7 +88,8 @@ export const memory = {
   ramUsed: 'RAM used',
   ramNote: 'The system keeps apps in memory so that they open faster, so fairly full RAM is usual.',
   storageFree: 'Storage free',
-  storageNote: 'This is the space for apps and files. The system itself takes more, so the total is below the advertised size.',
+  storageNote:
+    'This is the space for apps and files. The system itself takes more, so the total is below the advertised size.',
 } as const;
 
 export const device = {
