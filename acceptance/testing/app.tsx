@@ -2,6 +2,7 @@
 import { phone } from '@hardware/testing/fakePhone';
 import { act, cleanup, renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { notifications } from '@/alerts/testing/fakeNotifications';
 import { closeDatabases, deleteDatabases } from '@/database/testing/expoSqlite';
 import * as cores from '@/monitor/getCore';
 
@@ -14,6 +15,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   deleteDatabases();
   phone.reset();
+  notifications.reset();
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
     appStateListeners.add(listener);

@@ -5,3 +5,4 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('@hardware/nativeModule', () => require('@hardware/testing/fakePhone'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-localization', () => require('./fakeLocalization'));
+jest.mock('expo-notifications', () => require('@/alerts/testing/fakeNotifications'));
