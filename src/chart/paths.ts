@@ -15,6 +15,8 @@ const curveOf = ({ stepped }: Trace) => (stepped ? curveStep : curveLinear);
 const asCanvas = (context: PathContext) => context as CanvasRenderingContext2D;
 const xOf = (mark: Mark) => mark.x;
 const yOf = (mark: Mark) => mark.y;
+const topOf = (mark: Mark) => mark.top;
+const bottomOf = (mark: Mark) => mark.bottom;
 
 /** The line of means. A stretch that touches an approximate point is drawn apart, so that it can be dashed. */
 export function meanLine(trace: Trace, part: 'exact' | 'approximate'): Draw {
@@ -32,17 +34,14 @@ export function meanLine(trace: Trace, part: 'exact' | 'approximate'): Draw {
   };
 }
 
-/** From each point's lowest value to its highest. Fill it, and stroke it thinly so that the narrowest spike shows. */
-export function peakArea(trace: Trace): Draw {
-  return (context) => {
-    const draw = area<Mark>(
-      xOf,
-      (mark) => mark.bottom,
-      (mark) => mark.top,
-    );
-    trace.runs.forEach(draw.curve(curveOf(trace)).context(asCanvas(context)));
-  };
+function areaBetween(trace: Trace, bottom: (mark: Mark) => number, top: (mark: Mark) => number): Draw {
+  return (context) => trace.runs.forEach(area(xOf, bottom, top).curve(curveOf(trace)).context(asCanvas(context)));
 }
+
+/** From each point's lowest value to its highest. Fill it, and stroke it thinly so that the narrowest spike shows. */
+export const peakArea = (trace: Trace) => areaBetween(trace, bottomOf, topOf);
+
+export const areaUnderMean = (trace: Trace, baseline: number) => areaBetween(trace, () => baseline, yOf);
 
 /** The `d` of an SVG path. */
 export function svgPath(draw: Draw): string {

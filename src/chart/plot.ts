@@ -1,6 +1,6 @@
 import type { Span } from '@/time';
 import type { Point, Series } from './series';
-import { unchanged, valueTicks, type Band, type ValueAxis } from './valueAxis';
+import { bandName, unchanged, valueTicks, type Band, type ValueAxis } from './valueAxis';
 
 export interface Box {
   x: number;
@@ -34,7 +34,10 @@ export interface Plot {
   traces: Trace[];
   /** Lowest first. */
   ticks: { y: number; label: string }[];
-  bands: (Box & { status: Band['status'] })[];
+  /** Those in view. One is `reached` when a value lies in it or beyond it. */
+  bands: (Box & { status: Band['status']; name: Band['status'] | 'low'; reached: boolean })[];
+  /** The y of zero, or of the edge nearest to it. */
+  baseline: number;
   /** Of the first series. */
   charging: Box[];
 }
@@ -88,13 +91,21 @@ export function layOutPlot({ series, span, axis, box, tickGap = 32 }: PlotOption
     return { marks, runs, dots: runs.filter(({ length }) => length === 1).flat(), stepped };
   };
 
+  const placeBand = (band: Band): Plot['bands'][number] => {
+    const { status, from, to } = band;
+    const name = bandName(band);
+    const reached = series.some(({ points }) =>
+      points.some(({ min, max }) => (name === 'low' ? min < to : max >= from)),
+    );
+    return { ...box, y: edge(to), height: edge(from) - edge(to), status, name, reached };
+  };
+
   return {
     box,
     traces: series.map(trace),
     ticks: ticks.map((shown) => ({ y: yOfShown(shown), label: axis.label(shown) })),
-    bands: bands
-      .map(({ status, from, to }) => ({ ...box, status, y: edge(to), height: edge(from) - edge(to) }))
-      .filter(({ height }) => height > 0),
+    bands: bands.map(placeBand).filter(({ height }) => height > 0),
+    baseline: clamp(yOfShown(0), box.y, box.y + box.height),
     charging: series[0]?.charging.map((charging) => strip(charging, span, box)) ?? [],
   };
 }

@@ -26,9 +26,11 @@ export interface ValueAxis {
 
 export const unchanged = (value: number) => value;
 
-/** The status of a stored value; null outside every band. */
+/** The status word of a band: one that reaches down without end is "low". */
+export const bandName = ({ status, from }: Band) => (from === -Infinity ? 'low' : status);
+
 export const bandOf = ({ bands }: ValueAxis, value: number) =>
-  bands?.find(({ from, to }) => from <= value && value < to)?.status ?? null;
+  bands?.find(({ from, to }) => from <= value && value < to);
 
 /** Round values in the shown unit, lowest first, that enclose every point in at most `maxSteps` steps. */
 export function valueTicks(series: readonly Series[], axis: ValueAxis, maxSteps: number): number[] {

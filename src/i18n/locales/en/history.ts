@@ -8,6 +8,7 @@ export const history = {
   max: 'Max',
   peak: 'Peak {{value}}',
   peaks: 'Peaks',
+  backToNow: 'Back to now',
   selected: 'Selected time',
   coverage: 'Samples cover {{percent}} of this range.',
   summary: '{{name}}: from {{min}} to {{max}}',

@@ -1,0 +1,43 @@
+import type { Store } from '@/database/store';
+import type { Span } from '@/time';
+import type { Metric } from './metrics';
+import { rangeHolding, spanOf } from './ranges';
+import { countSamples } from './samples';
+import { getSeries, SCREEN_COLUMNS, type MetricHistory } from './series';
+
+export interface GraphRequest {
+  metrics: readonly Metric[];
+  /** Null until the user chooses: then `usualRangeMs` is shown, or a shorter range if that holds the whole history. */
+  rangeMs: number | null;
+  usualRangeMs: number;
+  moment?: Span | null;
+}
+
+export interface Graph {
+  rangeMs: number;
+  span: Span;
+  moment: Span | null;
+  histories: (MetricHistory & { metric: Metric })[];
+  /** The whole history has fewer than two samples. */
+  collecting: boolean;
+  /** Whether the span has any sample, with a value for these metrics or without. */
+  sampled: boolean;
+}
+
+async function lookOver(store: Store) {
+  const oldest = await store.query<{ at: number }>('select taken_at as at from samples order by taken_at limit 2');
+  return { since: oldest[0]?.at, collecting: oldest.length < 2 };
+}
+
+/** Everything that a screen needs to draw these metrics. */
+export async function getGraph(store: Store, now: number, request: GraphRequest): Promise<Graph> {
+  const { metrics, usualRangeMs, moment = null } = request;
+  const { since = now, collecting } = await lookOver(store);
+  const rangeMs = request.rangeMs ?? Math.min(usualRangeMs, rangeHolding(now - since));
+  const span = spanOf(rangeMs, now, moment);
+  const histories = await Promise.all(
+    metrics.map(async (metric) => ({ metric, ...(await getSeries(store, metric, span, SCREEN_COLUMNS)) })),
+  );
+  const sampled = histories.some(({ stats }) => stats) || (await countSamples(store, span)) > 0;
+  return { rangeMs, span, moment, histories, collecting, sampled };
+}

@@ -1,0 +1,76 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Graph } from '@/history/graph';
+import { Button } from '@/ui/Button';
+import { Charts } from '@/ui/chart/Charts';
+import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Panel } from '@/ui/Panel';
+import { Text } from '@/ui/Text';
+import { useLocale } from '@/ui/useLocale';
+import { Figures } from './Figures';
+import type { LoadedGraph } from './useGraph';
+
+function Plots({ graph: { histories, span, moment } }: { graph: Graph }) {
+  const locale = useLocale();
+  const charts = useMemo(
+    () =>
+      histories.flatMap(({ metric, series, stats }) =>
+        stats
+          ? {
+              title: metric.title(locale),
+              channel: metric.channel,
+              axis: metric.axis(locale),
+              format: (value: number) => metric.format(value, locale),
+              series: [series],
+              figures: <Figures metric={metric} stats={stats} />,
+            }
+          : [],
+      ),
+    [histories, locale],
+  );
+  // Never "0 %" beside a line.
+  const percent = Math.max(1, Math.round(100 * Math.max(...histories.map(({ coverage }) => coverage))));
+  return (
+    <>
+      <Charts charts={charts} span={span} highlight={moment} />
+      <Text testID="coverage" variant="caption" color="muted">
+        {locale.t('history.coverage', { percent: locale.quantity('percent', percent) })}
+      </Text>
+    </>
+  );
+}
+
+function NoPlots({ graph, failed, retry }: LoadedGraph) {
+  const { t } = useLocale();
+  if (failed) {
+    return (
+      <EmptyState icon="warning" title={t('history.loadFailed')}>
+        <Button kind="secondary" label={t('common.retry')} onPress={retry} />
+      </EmptyState>
+    );
+  }
+  if (!graph) return <Loading />;
+  if (graph.collecting) return <EmptyState icon="chart-line" title={t('history.empty')} />;
+  if (!graph.sampled) return <EmptyState icon="clock" title={t('history.noSamples')} hint={t('history.tryLonger')} />;
+  return <EmptyState icon="prohibit" title={t('common.notAvailable')} hint={t('history.notReported')} />;
+}
+
+/** The graphs with their figures, or why there are none. */
+export const GraphPanel = memo(function GraphPanel(props: LoadedGraph) {
+  const { graph } = props;
+  const hasPlots = graph && !graph.collecting && graph.histories.some(({ stats }) => stats);
+  return (
+    <Panel padded testID="graph">
+      {hasPlots ? (
+        <Plots graph={graph} />
+      ) : (
+        <View style={styles.placeholder}>
+          <NoPlots {...props} />
+        </View>
+      )}
+    </Panel>
+  );
+});
+
+// About as tall as a graph, so that what lies below stays in place.
+const styles = StyleSheet.create({ placeholder: { minHeight: 330, justifyContent: 'center' } });

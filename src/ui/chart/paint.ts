@@ -1,0 +1,79 @@
+import { areaUnderMean, meanLine, peakArea, type Draw } from '@/chart/paths';
+import type { Box, Plot, Trace } from '@/chart/plot';
+import type { Pen } from '../pen';
+import { withOpacity } from '../theme';
+import type { Channel, Colors } from '../tokens';
+
+export const PEAK_OPACITY = 0.22;
+export const SHADE_OPACITY = 0.13;
+const DOT_RADIUS = 2.5;
+
+interface Painting {
+  plot: Plot;
+  /** The x of each time tick. */
+  gridXs: number[];
+  highlight: Box | null;
+  channel: Channel;
+  colors: Colors;
+}
+
+/** The first series takes its channel's colour, and the one it is compared with is grey. */
+export const traceColor = (index: number, channel: Channel) => (index === 0 ? channel : 'outline');
+
+const segment =
+  (x1: number, y1: number, x2: number, y2: number): Draw =>
+  (path) => {
+    path.moveTo(x1, y1);
+    path.lineTo(x2, y2);
+  };
+
+function paintGround(pen: Pen, { plot, gridXs, highlight, colors }: Painting) {
+  const { box } = plot;
+  const fill = ({ x, y, width, height }: Box, color: string) => pen.rect(x, y, width, height, color);
+
+  for (const band of plot.bands) {
+    // Amber and red are kept for when something is wrong.
+    if (band.reached) fill(band, colors[`${band.status}Ground`]);
+    const y = band.name === 'low' ? band.y : band.y + band.height;
+    const edge = withOpacity(colors[band.reached ? band.status : 'outline'], 0.6);
+    pen.stroke(segment(band.x, y, band.x + band.width, y), edge, 1, [1, 4]);
+  }
+  for (const strip of plot.charging) {
+    fill(strip, withOpacity(colors.outline, SHADE_OPACITY));
+    fill({ ...strip, y: strip.y + strip.height + 1, height: 3 }, colors.battery);
+  }
+  const grid = withOpacity(colors.outline, 0.2);
+  for (const { y } of plot.ticks) fill({ ...box, y: Math.round(y), height: 1 }, grid);
+  for (const x of gridXs) fill({ ...box, x: Math.round(x), width: 1 }, grid);
+
+  if (!highlight) return;
+  fill(highlight, withOpacity(colors.text, 0.08));
+  for (const x of [highlight.x, highlight.x + highlight.width - 1]) fill({ ...highlight, x, width: 1 }, colors.text);
+}
+
+function paintTrace(pen: Pen, trace: Trace, color: string, { plot, colors }: Painting) {
+  const isDense = trace.marks.length > plot.box.width / 3;
+  const width = isDense ? 1.25 : 2;
+  pen.fill(peakArea(trace), withOpacity(color, PEAK_OPACITY));
+  pen.stroke(peakArea(trace), withOpacity(color, 0.4), 0.75);
+  pen.stroke(meanLine(trace, 'exact'), color, width);
+  pen.stroke(meanLine(trace, 'approximate'), color, width, [width / 2, width * 2]);
+  for (const { x, y, point } of trace.dots) {
+    pen.dot(x, y, DOT_RADIUS, color);
+    if (point.approximate) pen.dot(x, y, DOT_RADIUS - 1, colors.panel);
+  }
+}
+
+export function paintChart(pen: Pen, painting: Painting) {
+  const { plot, channel, colors } = painting;
+  paintGround(pen, painting);
+  const [first] = plot.traces;
+  if (first) {
+    const top = { y: plot.box.y, color: withOpacity(colors[channel], 0.18) };
+    const bottom = { y: plot.box.y + plot.box.height, color: withOpacity(colors[channel], 0.03) };
+    pen.fade(areaUnderMean(first, plot.baseline), top, bottom);
+  }
+  for (const [index, trace] of [...plot.traces.entries()].reverse()) {
+    paintTrace(pen, trace, colors[traceColor(index, channel)], painting);
+  }
+}
