@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import type { Session } from '@/database/session';
 import { DAY, MINUTE } from '@/time';
 
-export const RETENTION_MS = 7 * DAY;
+const RETENTION_MS = 7 * DAY;
 /** Only the wall clock spans a reboot. A leap longer than this is taken for a wrong clock, not a phone in a drawer. */
 const MAX_TIME_OFF_MS = 30 * DAY;
 const CLOCK_DRIFT_MS = MINUTE;
@@ -40,4 +40,10 @@ export async function purgeSamples(session: Session, { takenAt, elapsedMs, bootC
   const now = Math.min(takenAt, ...formerClocks.map((clock) => clock.now));
   await session.execute('delete from samples where taken_at < ?', [now - RETENTION_MS]);
   await session.setValue(KEY, { last: moment, formerClocks } satisfies Watch);
+}
+
+/** The wall time of the last purge, which comes with every start and every stored sample. */
+export async function getLastPurgeTime(session: Session): Promise<number | null> {
+  const watch = await session.getValue(KEY);
+  return Watch.allows(watch) ? watch.last.takenAt : null;
 }

@@ -1,1 +1,18 @@
-export const storage = {} as const;
+export const storage = {
+  problem: {
+    unreadable: 'Saved data cannot be opened, so nothing new is saved. It was left untouched. Try restarting the app.',
+    no_migration: 'Saved data is too old for this version of the app, so nothing new is saved. It was left untouched.',
+    newer_version: 'Saved data comes from a newer version of the app and was left untouched. Update the app to use it.',
+    other_tab: 'The app is open in another tab, so nothing is saved here. Close that tab, then reload this one.',
+    full: 'Storage is full, so nothing new is saved. Free up some space.',
+    write_failed: 'The last save failed. Earlier data is safe. Check that there is free storage.',
+  },
+  background: {
+    last: 'Last background sample',
+    none: 'None yet',
+    restricted: 'Android is limiting this app in the background, so history will have gaps.',
+    skipped: 'Android has skipped most background samples lately, so history has gaps.',
+    openSettings: 'Open battery settings',
+    browser: 'In a browser, history grows only while this tab is visible or a recording runs.',
+  },
+} as const;

@@ -1,0 +1,29 @@
+// Imported by index.ts: Android drops a task that is not defined once the bundle has loaded.
+import { BackgroundTaskResult } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { crashReporter } from '@/crash/reporter';
+import { MINUTE } from '@/time';
+import { runInBackground } from './backgroundRun';
+import { getCore } from './getCore';
+
+export const BACKGROUND_TASK = 'sample-hardware';
+
+/** The next run is queued only when this one ends, so none may hang. */
+const LIMIT_MS = MINUTE;
+
+defineTask(BACKGROUND_TASK, async () => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const limit = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new Error('The background run did not finish in time.')), LIMIT_MS);
+  });
+  try {
+    await Promise.race([getCore().then(runInBackground), limit]);
+    return BackgroundTaskResult.Success;
+  } catch (error) {
+    crashReporter.capture(error, 'background');
+    await crashReporter.settled();
+    return BackgroundTaskResult.Failed;
+  } finally {
+    clearTimeout(timer);
+  }
+});

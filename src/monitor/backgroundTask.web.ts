@@ -1,0 +1,2 @@
+// A closed tab runs nothing, so a browser has no background task.
+export {};

@@ -1,0 +1,66 @@
+import { useFocusEffect } from 'expo-router';
+import { autorun } from 'mobx';
+import { useCallback, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+import type { BackgroundRecord } from '@/history/backgroundRecord';
+import { HistoryService } from '@/monitor/historyService';
+import { Banner } from '@/ui/Banner';
+import { Note, Panel } from '@/ui/Panel';
+import { FactRow } from '@/ui/Row';
+import { useLocale } from '@/ui/useLocale';
+import { useCore, useService } from '../useCore';
+
+/** The list of apps' battery limits needs no permission. Where a vendor has removed it, the app's own page has them. */
+function openBatterySettings() {
+  void Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS').catch(() => Linking.openSettings());
+}
+
+/** Null until known, and while the database cannot be read. */
+function useBackgroundRecord(): BackgroundRecord | null {
+  const { store } = useCore();
+  const history = useService(HistoryService);
+  const [record, setRecord] = useState<BackgroundRecord | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const load = () => void history.getBackgroundRecord().then(setRecord, () => setRecord(null));
+      const stop = autorun(() => {
+        store.revision('samples');
+        if (AppState.currentState !== 'background') load();
+      });
+      // The owner may be back from lifting the limit.
+      const subscription = AppState.addEventListener('change', (state) => state === 'active' && load());
+      return () => {
+        stop();
+        subscription.remove();
+      };
+    }, [store, history]),
+  );
+  return record;
+}
+
+export function BackgroundStatus() {
+  const { t, dateTime } = useLocale();
+  const { kind } = useCore().source;
+  const record = useBackgroundRecord();
+
+  if (kind === 'computer' || kind === 'replay') return <Note>{t('storage.background.browser')}</Note>;
+  if (!record) return null;
+  return (
+    <>
+      {kind === 'phone' && record.heldBack && (
+        <Banner
+          kind="warning"
+          text={t(`storage.background.${record.heldBack}`)}
+          action={{ label: t('storage.background.openSettings'), onPress: openBatterySettings }}
+        />
+      )}
+      <Panel>
+        <FactRow
+          label={t('storage.background.last')}
+          value={record.lastSampleAt === null ? t('storage.background.none') : dateTime(record.lastSampleAt)}
+        />
+      </Panel>
+    </>
+  );
+}
