@@ -9,6 +9,7 @@ import type { HostRecorder } from './recorder';
 import { Refusal } from './refusal';
 
 const MAX_BODY_BYTES = 4_000_000;
+const MAX_MESSAGE_LENGTH = 500;
 const MAX_PATHS = 32_768;
 
 const path = type('string').narrow(
@@ -41,7 +42,7 @@ export function createApi({ source, probe, past }: Feed, recorder: HostRecorder)
   function method<Schema extends Type>(name: string, schema: Schema, run: (input: Schema['infer']) => unknown) {
     api.post(name, async (context) => {
       const input = schema(await context.req.json().catch(() => Promise.reject(new Refusal('The body is not JSON.'))));
-      if (input instanceof type.errors) throw new Refusal([...input][0]?.message);
+      if (input instanceof type.errors) throw new Refusal(input.summary.slice(0, MAX_MESSAGE_LENGTH));
       return context.json((await run(input)) ?? null);
     });
   }

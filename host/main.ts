@@ -14,7 +14,7 @@ import { createApp, listen } from './server';
 const WEB_FOLDER = fileURLToPath(new URL('../dist/web', import.meta.url));
 
 async function openFeed({ demo, replay }: Options): Promise<[feed: Feed, description: string]> {
-  if (replay !== undefined) return [openReplay(replay), `a replay of ${replay}`];
+  if (replay !== undefined) return [await openReplay(replay), `a replay of ${replay}`];
   return demo ? [await openDemo(), 'a simulated phone'] : [openComputer(), 'this computer'];
 }
 

@@ -1,26 +1,23 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { parseBuild, parseFileTexts, parseSnapshot } from '@hardware/records';
-import type { Build, FileTexts, Probe, Snapshot } from '@hardware/types';
+import type { Probe, Snapshot } from '@hardware/types';
+import { CaptureError, type Capture } from '@/readings/capture';
 import { SECOND, systemClock, type Clock } from '@/time';
 import { readEach, type Feed } from './feed';
+import { readCaptureFile, surveyProbe } from './inspect/captureFile';
+import { Refusal } from './refusal';
 
 const TICK_MS = 2 * SECOND;
 const IDLE_COUNTER = /\/cpuidle\//;
 
-type Capture = { build: Build; files: FileTexts; readings: Snapshot[] };
-
 /** One reading a snapshot, in a loop. The clocks keep the capture's own steps, moved to the present. */
-export function playCapture({ build, files, readings }: Capture, clock: Pick<Clock, 'now'> = systemClock): Probe {
+export function playCapture(capture: Capture, clock: Pick<Clock, 'now'> = systemClock): Probe {
+  const { files, readings } = capture;
   const first = readings[0]!;
   const since = (reading: Snapshot, time: 'takenAt' | 'elapsedMs') =>
     reading[time] != null && first[time] != null ? reading[time] - first[time] : reading.awakeMs - first.awakeMs;
   // A capture of hours plays in minutes. It starts far enough back to end at the present.
   const headStartMs = Math.max(0, since(readings.at(-1)!, 'takenAt') - (readings.length - 1) * TICK_MS);
-  // The survey must find each file that any reading has, as that of a core that comes online later.
-  const everyFile: FileTexts = Object.assign({}, ...[...readings].reverse().map((reading) => reading.files));
-  const fixed = (path: string) => first.files?.[path] ?? files[path] ?? everyFile[path];
 
   let played = 0;
   let lapStart = { awakeMs: 0, elapsedMs: 0, takenAt: 0 };
@@ -35,8 +32,7 @@ export function playCapture({ build, files, readings }: Capture, clock: Pick<Clo
   }
 
   return {
-    getBuild: async () => build,
-    readOnce: async (paths) => readEach(paths, fixed),
+    ...surveyProbe(capture),
     async snapshot({ paths }) {
       const index = played++ % readings.length;
       const reading = readings[index]!;
@@ -53,13 +49,13 @@ export function playCapture({ build, files, readings }: Capture, clock: Pick<Clo
   };
 }
 
-export function openReplay(path: string): Feed {
-  const data = JSON.parse(readFileSync(path, 'utf8'));
-  const capture = {
-    build: parseBuild(data.build),
-    files: parseFileTexts(data.files),
-    readings: data.readings.map(parseSnapshot),
-  };
+export async function openReplay(path: string): Promise<Feed> {
+  // A message can quote the file, which must not be able to steer the terminal.
+  const refusal = (cause: string) => new Refusal(`${path}: ${cause}`.replace(/\p{Cc}/gu, ' '));
+  const capture = await readCaptureFile(path).catch((error: unknown) => {
+    throw error instanceof CaptureError ? refusal(error.message) : error;
+  });
+  if (capture.readings.length === 0) throw refusal('the capture has no readings to play');
   // Named by content, so that two captures never share a history, whatever their files are called.
   const digest = createHash('sha256').update(JSON.stringify(capture)).digest('hex').slice(0, 12);
   return {

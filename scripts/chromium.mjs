@@ -8,6 +8,4 @@ export function findChromium() {
   return folders.flatMap((folder) => names.map((name) => join(folder, name))).find((path) => existsSync(path));
 }
 
-export function launchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
-}
+export const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic'] });

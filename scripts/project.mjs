@@ -18,11 +18,12 @@ export function fail(text) {
   process.exit(1);
 }
 
+/** On Windows npm is a batch file, which only a shell can start. */
+export const spawnOptions = (command) => ({ cwd: ROOT, shell: command === 'npm' && process.platform === 'win32' });
+
 /** Runs a command in the project's root with its output on stderr, and tells whether it succeeded. */
 export function run([command, ...args], options = {}) {
-  // On Windows npm is a batch file, which only a shell can start.
-  const shell = command === 'npm' && process.platform === 'win32';
-  return spawnSync(command, args, { cwd: ROOT, stdio: ['ignore', 2, 2], shell, ...options }).status === 0;
+  return spawnSync(command, args, { ...spawnOptions(command), stdio: ['ignore', 2, 2], ...options }).status === 0;
 }
 
 /** The command line that starts an installed package's program on any system. */

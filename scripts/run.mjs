@@ -1,10 +1,14 @@
-// Runs a TypeScript entry point: node scripts/run.mjs FILE [ARGUMENT...]
+// Runs a TypeScript entry point, installing what it needs: node scripts/run.mjs FILE [ARGUMENT...]
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { register } from 'tsx/esm/api';
-import { register as registerRequire } from 'tsx/cjs/api';
+import { installPackages, installSqlite } from './install.mjs';
+import { inProject } from './project.mjs';
 
 process.argv.splice(1, 1);
-register();
-registerRequire();
-await import(pathToFileURL(resolve(process.argv[1])).href);
+const entry = resolve(process.argv[1]);
+installPackages();
+if (entry === inProject('bench', 'main.ts')) installSqlite();
+
+(await import('tsx/esm/api')).register();
+(await import('tsx/cjs/api')).register();
+await import(pathToFileURL(entry).href);
