@@ -1,0 +1,58 @@
+// npm run check:android [-- WORD]: all that can be proved of the Android build without the Android SDK.
+import { join } from 'node:path';
+import { checkAutolinking, checkOfflinePatch, findLinks } from './autolinking';
+import { checkBundle } from './bundle';
+import { lintKotlin, testKotlin } from './kotlin';
+import { checkBackup, checkDirection, checkPermissions, checkRecordingService, prebuild } from './manifest';
+import { checkKilledRecording, checkRecordedLines } from './recording';
+import { run } from './run';
+import { tools } from './tools';
+
+function shared<Result>(make: () => Promise<Result>) {
+  let made: Promise<Result> | undefined;
+  return () => (made ??= make());
+}
+
+const app = shared(prebuild);
+const links = shared(findLinks);
+
+async function lintWorkflow() {
+  const bin = join(await tools('actionlint=1.7', 'shellcheck'), 'bin');
+  await run(join(bin, 'actionlint'), ['-shellcheck', join(bin, 'shellcheck'), '.github/workflows/android.yml']);
+}
+
+/** A check throws to fail, and may return a figure to print. */
+const CHECKS: Record<string, () => Promise<string | void>> = {
+  'Prebuild generates the Android project': async () => void (await app()),
+  'The hardware module autolinks': () => links().then(checkAutolinking),
+  'Backup and device transfer are off': () => app().then(checkBackup),
+  'Needless permissions are blocked': async () => checkPermissions(await app(), await links()),
+  'The recording service has its type and permissions': checkRecordingService,
+  "The app's language decides the direction": () => app().then(checkDirection),
+  'Background work needs no network': () => links().then(checkOfflinePatch),
+  'All Kotlin passes ktlint': lintKotlin,
+  'The plain-JVM Kotlin compiles and passes its tests': testKotlin,
+  "TypeScript accepts the Kotlin recording's lines": checkRecordedLines,
+  'A killed Kotlin recording keeps its snapshots': checkKilledRecording,
+  'The workflow passes actionlint': lintWorkflow,
+  'The Hermes bundle exports, with nothing meant for a computer': checkBundle,
+};
+
+async function main(word = '') {
+  const chosen = Object.entries(CHECKS).filter(([name]) => name.toLowerCase().includes(word.toLowerCase()));
+  if (chosen.length === 0) {
+    console.error(`No check has "${word}" in its name. The checks are:\n${Object.keys(CHECKS).join('\n')}`);
+    process.exitCode = 1;
+  }
+  for (const [name, check] of chosen) {
+    try {
+      const figure = await check();
+      console.log(`✓ ${name}${figure ? ` (${figure})` : ''}`);
+    } catch (error) {
+      console.error(`✗ ${name}\n${(error as Error).message.replaceAll(/^/gm, '    ')}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+void main(process.argv[2]);
