@@ -2,16 +2,19 @@ import type { Probe, Snapshot } from '@hardware/types';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import type { Store } from '@/database/store';
 import { parseCalibration } from '@/readings/calibration';
+import { makeCapture, type Capture } from '@/readings/capture';
 import { Interpreter } from '@/readings/interpreter';
 import { surveyDevice } from '@/readings/survey';
 import type { Device, Reading, Survey } from '@/readings/types';
 
 const CALIBRATION_KEY = 'calibration';
+const SNAPSHOTS_IN_A_CAPTURE = 15;
 
 /** The probe and its interpreter. It surveys the device at the first reading, and again if that failed. */
 export class Sensor {
   survey: Survey | null = null;
   device: Device | null = null;
+  private readonly recent: Snapshot[] = [];
   private interpreter: Interpreter | null = null;
 
   constructor(
@@ -48,6 +51,7 @@ export class Sensor {
     const interpreter = this.interpreter!;
     const known = interpreter.calibration;
     const reading = interpreter.read(snapshot);
+    if (this.recent.push(snapshot) > SNAPSHOTS_IN_A_CAPTURE) this.recent.shift();
     if (interpreter.device !== this.device) runInAction(() => (this.device = interpreter.device));
     // The store shows a failed write itself, and the units are learned again.
     if (interpreter.calibration !== known)
@@ -57,6 +61,11 @@ export class Sensor {
 
   async read(): Promise<Reading> {
     return this.interpret(await this.takeSnapshot());
+  }
+
+  /** The snapshots behind what the owner has just seen, for a bug report. */
+  async capture(): Promise<Capture> {
+    return makeCapture(await this.getSurvey(), this.recent, this.calibration);
   }
 
   /** Forgets the last snapshot, so that no figure spans a pause. */

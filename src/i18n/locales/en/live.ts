@@ -94,7 +94,6 @@ export const memory = {
 
 export const device = {
   title: 'Device info',
-  device: 'Device',
   manufacturer: 'Manufacturer',
   model: 'Model',
   system: 'System version',
@@ -111,6 +110,6 @@ export const device = {
   readable: 'Readable',
   clocks: 'Core clocks',
   capture: 'Export a capture',
-  captureNote: 'A few seconds of raw readings for a bug report. It holds no identifier.',
+  captureNote: 'A capture holds the last half minute of raw readings, for a bug report. It has no identifier in it.',
   captureFailed: 'The capture could not be made. Try again.',
 } as const;

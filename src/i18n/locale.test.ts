@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { loadStatus, storageStatus, temperatureStatus } from '@/health/status';
+import { HOUR, MINUTE } from '@/time';
+import { languageOf } from './languages';
+import { createLocale } from './locale';
+import { toCelsius } from './temperature';
+
+const english = createLocale({ language: 'en', tempUnit: 'C' });
+const american = createLocale({ language: 'en', tempUnit: 'F' });
+const near = (edges) =>
+  fc.tuple(fc.constantFrom(...edges), fc.double({ min: -1.5, max: 1.5, noNaN: true })).map(([a, b]) => a + b);
+
+test('a shown percentage is in the same band as the value', () => {
+  fc.assert(
+    fc.property(near([10, 70, 90]), fc.constantFrom(0, 1), (value, digits) => {
+      const shown = parseFloat(english.percent(value, digits));
+      expect([loadStatus(shown), storageStatus(shown)]).toEqual([loadStatus(value), storageStatus(value)]);
+    }),
+    { seed: 1 },
+  );
+  expect([89.5, 41.5, 9.99].map((value) => english.percent(value))).toEqual(['89 %', '42 %', '9 %']);
+});
+
+test.each([english, american])('a shown temperature in $tempUnit is in the same band as the value', (locale) => {
+  fc.assert(
+    fc.property(near([40, 45]), fc.constantFrom(undefined, 0, 1), (celsius, digits) => {
+      const shown = toCelsius(parseFloat(locale.temperature(celsius, digits)), locale.tempUnit);
+      expect(temperatureStatus(shown)).toBe(temperatureStatus(celsius));
+    }),
+    { seed: 1, examples: [[40 - 1e-14, 1]] },
+  );
+});
+
+test('temperatures, durations and sizes read as people write them', () => {
+  expect([american.temperature(40), american.temperature(35.6), english.temperature(-0.01)]).toEqual([
+    '104 °F',
+    '96.1 °F',
+    '0 °C',
+  ]);
+  expect([45_000, 59_700, 125 * MINUTE, 24 * HOUR, 76 * HOUR, 168 * HOUR].map(english.duration)).toEqual([
+    '45 s',
+    '1 min',
+    '2 h 5 min',
+    '24 h',
+    '3 d 4 h',
+    '7 d',
+  ]);
+  expect([english.gigabytes(5.25e9), english.gigabytes(128e9)]).toEqual(['5.25 GB', '128.0 GB']);
+});
+
+test('numbers follow the language, and the region of a phone set to that language', () => {
+  const numberIn = (language, phoneTags) => createLocale({ language, tempUnit: 'C', phoneTags }).number(1234.5, 1);
+  expect(numberIn('de', ['en-US'])).toBe('1.234,5');
+  expect(numberIn('es', ['es-MX'])).toBe('1,234.5');
+  expect(numberIn('ar', ['ar-EG'])).toBe('1,234.5');
+});
+
+test('times follow the phone’s 24-hour setting', () => {
+  const at = new Date(2027, 0, 5, 23, 10).getTime();
+  const timeOn = (uses24HourClock) => createLocale({ language: 'en', tempUnit: 'C', uses24HourClock }).time(at);
+  expect(timeOn(true)).toBe('23:10');
+  expect(timeOn(false)).toMatch(/^11:10\sPM$/);
+});
+
+test('a phone’s language finds the app’s', () => {
+  expect(['pt-PT', 'in-ID', 'DE', 'zh-Hans-CN'].map(languageOf)).toEqual(['pt-BR', 'id', 'de', undefined]);
+});
