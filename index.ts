@@ -1,3 +1,4 @@
 // First, so that it sees a crash in anything after it.
 import '@/crash/start';
+import '@/monitor/backgroundTask';
 import 'expo-router/entry';

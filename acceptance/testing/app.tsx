@@ -1,6 +1,6 @@
 // Runs the whole app on the Android code path, on the fake phone and real SQLite files, under fake timers.
 import { phone } from '@hardware/testing/fakePhone';
-import { act, cleanup, renderRouter } from 'expo-router/testing-library';
+import { act, cleanupAsync, renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { notifications } from '@/alerts/testing/fakeNotifications';
 import { closeDatabases, deleteDatabases } from '@/database/testing/expoSqlite';
@@ -46,7 +46,7 @@ export async function startApp({ url = '/', firstLaunch = false, prepare = async
 
 /** Ends the process, as it were: what was stored stays for the next `startApp`. */
 export async function quitApp() {
-  cleanup();
+  await cleanupAsync();
   await pass();
   closeDatabases();
 }

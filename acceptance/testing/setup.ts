@@ -6,3 +6,5 @@ jest.mock('@hardware/nativeModule', () => require('@hardware/testing/fakePhone')
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-localization', () => require('./fakeLocalization'));
 jest.mock('expo-notifications', () => require('@/alerts/testing/fakeNotifications'));
+jest.mock('expo-task-manager', () => require('@/monitor/testing/fakeTasks'));
+jest.mock('expo-background-task', () => require('@/monitor/testing/fakeTasks'));

@@ -1,8 +1,14 @@
 import { AlertService } from './alertService';
+import { BackgroundSchedule } from './backgroundSchedule';
 import type { ServiceClass } from './core';
 import { HistoryService } from './historyService';
 import { LiveStore } from './liveStore';
 import type { Participant } from './sampler';
 
 /** The services that get every foreground reading, in this order. */
-export const FOREGROUND_SERVICES: ServiceClass<Participant>[] = [LiveStore, HistoryService, AlertService];
+export const FOREGROUND_SERVICES: ServiceClass<Participant>[] = [
+  LiveStore,
+  HistoryService,
+  AlertService,
+  BackgroundSchedule,
+];

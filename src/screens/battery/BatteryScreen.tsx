@@ -2,6 +2,7 @@ import { Banner } from '@/ui/Banner';
 import { Panel, Section } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
+import { MetricGraph } from '../graph/MetricGraph';
 import { Hero } from '../live/Hero';
 import { LiveFact } from '../live/LiveFact';
 import { useLive } from '../useWatched';
@@ -75,6 +76,7 @@ export function BatteryScreen() {
             <Hero channel="temperature" name={t('metric.batteryTemperature')} />
           </Panel>
           <Power />
+          <MetricGraph metrics={['battery', 'temperature']} />
           <Capacity />
         </>
       )}

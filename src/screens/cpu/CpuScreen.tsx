@@ -5,6 +5,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLocale } from '@/ui/useLocale';
 import { processorFacts } from '../device/facts';
+import { MetricGraph } from '../graph/MetricGraph';
 import { Hero } from '../live/Hero';
 import { useCore } from '../useCore';
 import { useLive, useWatched } from '../useWatched';
@@ -36,6 +37,7 @@ export function CpuScreen() {
           <UsageSource />
         </Hero>
       </Panel>
+      <MetricGraph metrics={['cpu']} />
       {device && device.cores.length > 0 && (
         <Section title={t('cpu.cores')} note={canBeApproximate ? t('cpu.approximateNote') : undefined}>
           {clustersOf(device).map((cluster) => (

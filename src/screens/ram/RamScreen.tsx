@@ -1,6 +1,7 @@
 import { Panel, Section } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
+import { MetricGraph } from '../graph/MetricGraph';
 import { Hero } from '../live/Hero';
 import { difference, LiveFact } from '../live/LiveFact';
 
@@ -39,6 +40,7 @@ export function RamScreen() {
           />
         </Panel>
       </Section>
+      <MetricGraph metrics={['ram']} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import type { Core } from '@/monitor/core';
 import { getCore } from '@/monitor/getCore';
 import { SECOND } from '@/time';
 import { FONTS } from '@/ui/fonts';
+import { CrashBoundary } from '../crash/CrashBoundary';
 import { Shell } from './Shell';
 
 void SplashScreen.preventAutoHideAsync();
@@ -28,5 +29,9 @@ export function RootLayout() {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
-  return ready ? <Shell core={core} /> : null;
+  return ready ? (
+    <CrashBoundary>
+      <Shell core={core} />
+    </CrashBoundary>
+  ) : null;
 }

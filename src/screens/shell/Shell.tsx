@@ -11,6 +11,8 @@ import { startForeground } from '@/monitor/foreground';
 import { Direction } from '@/ui/Direction';
 import { useColors } from '@/ui/theme';
 import { LocaleContext } from '@/ui/useLocale';
+import { CrashBoundary } from '../crash/CrashBoundary';
+import { StorageProblem } from '../storageProblem/StorageProblem';
 import { CoreContext } from '../useCore';
 import { applyLanguage } from './applyLanguage';
 import { SourceBanner } from './SourceBanner';
@@ -40,7 +42,10 @@ export const Shell = observer(function Shell({ core }: { core: Core }) {
                 <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
                   <Direction role="main" rtl={locale.rtl} style={styles.fill}>
                     <SourceBanner />
-                    <Stack screenOptions={{ headerShown: false }} />
+                    <StorageProblem />
+                    <CrashBoundary>
+                      <Stack screenOptions={{ headerShown: false }} />
+                    </CrashBoundary>
                   </Direction>
                 </SafeAreaView>
               </KeyboardAvoidingView>

@@ -1,12 +1,15 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertService } from '@/monitor/alertService';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { CONTENT_WIDTH, radius, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLocale } from '@/ui/useLocale';
+import { useService } from '../useCore';
 
 const TABS = [
   { route: 'index', name: 'dashboard', icon: 'gauge' },
@@ -17,10 +20,10 @@ const TABS = [
 
 const MOST_SHOWN_UNREAD = 99;
 
-function TabBar({ state, navigation }: BottomTabBarProps) {
+const TabBar = observer(function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t, number } = useLocale();
   const styles = useStyles();
-  const unreadCount = 0;
+  const { unreadCount } = useService(AlertService);
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -59,7 +62,7 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
       </View>
     </View>
   );
-}
+});
 
 export function TabsLayout() {
   return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;

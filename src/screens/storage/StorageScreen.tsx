@@ -1,6 +1,7 @@
 import { Panel, Section } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
+import { MetricGraph } from '../graph/MetricGraph';
 import { ChannelFigure, ChannelHeader, useChannel } from '../live/ChannelFigure';
 import { difference, LiveFact } from '../live/LiveFact';
 import { StorageBar } from './StorageBar';
@@ -32,6 +33,7 @@ export function StorageScreen() {
           <LiveFact label={t('memory.total')} pick={(reading) => reading.storageTotalBytes} format={gigabytes} />
         </Panel>
       </Section>
+      <MetricGraph metrics={['storage']} />
     </Screen>
   );
 }
