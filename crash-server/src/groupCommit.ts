@@ -25,10 +25,19 @@ export class GroupCommit<Item> {
     });
   }
 
+  /** Waits for as long as each turn of the event loop brings more. A lone sender so waits for nothing. */
+  private async gather(): Promise<void> {
+    let before;
+    do {
+      before = this.waiting.length;
+      await setImmediate();
+    } while (this.waiting.length > before && this.waiting.length < MAX_BATCH);
+  }
+
   private async run(): Promise<void> {
     this.running = true;
     while (this.waiting.length > 0) {
-      await setImmediate();
+      await this.gather();
       const batch = this.waiting.splice(0, MAX_BATCH);
       try {
         await this.commit(batch.map(({ item }) => item));

@@ -89,7 +89,7 @@ test('a Hermes bytecode stack is mapped to source by a map uploaded later', asyn
   const upload = async (version, map) =>
     (await backend.asMaintainer(`/v1/source-maps/${version}`, { method: 'PUT', body: JSON.stringify(map) })).status;
   await backend.postAll([aReport({ stack: hermes.stack })]);
-  const [{ id }] = await backend.sql('select id from causes');
+  const [{ id }] = await backend.sql('select cause_id as id from reports');
   const expectStack = async (pattern) => {
     for (const { url } of backend.copies) {
       await page.goto(`${url}/?cause=${id}`);

@@ -28,7 +28,7 @@ test('the token is made at first start, shared by all copies, kept from the log 
 
 test('without the token nothing can be read or uploaded', async ({ backend }) => {
   await backend.postAll([aReport()]);
-  const [{ id }] = await backend.sql('select id from causes');
+  const [{ id }] = await backend.sql('select cause_id as id from reports');
   const basic = (password) => `Basic ${btoa(`anyone:${password}`)}`;
   for (const Authorization of [
     '',

@@ -39,23 +39,48 @@ test('no acknowledged report is lost to a kill under load', async ({ backend }) 
   await backend.expectSummariesRight();
 });
 
-for (const table of ['reports', 'cause_installs', 'causes']) {
+/** Makes every insert into a table fail, and returns what mends it. */
+async function breakTable(backend, table) {
+  await backend.sql(
+    POSTGRES
+      ? `alter table ${table} add constraint broken check (false)`
+      : `create trigger broken before insert on ${table} begin select raise(abort, 'broken'); end`,
+  );
+  return () => backend.sql(POSTGRES ? `alter table ${table} drop constraint broken` : 'drop trigger broken');
+}
+
+for (const table of ['reports', 'uncounted']) {
   test(`a failed write to ${table} is not acknowledged, and leaves nothing half done`, async ({ backend }) => {
-    const [breakIt, mendIt] = POSTGRES
-      ? [`alter table ${table} add constraint broken check (false)`, `alter table ${table} drop constraint broken`]
-      : [
-          `create trigger broken before insert on ${table} begin select raise(abort, 'broken'); end`,
-          'drop trigger broken',
-        ];
     const report = aReport();
-    await backend.sql(breakIt);
+    const mend = await breakTable(backend, table);
     expect((await backend.post(report)).status).toBe(503);
     expect(await backend.sql('select id from reports')).toEqual([]);
-    await backend.sql(mendIt);
+    await mend();
     await backend.postAll([report, report]);
     await backend.expectSummariesRight();
   });
 }
+
+test('counting that fails halfway is done again whole', async ({ backend }) => {
+  const mend = await breakTable(backend, 'causes');
+  await backend.postAll(times(10, aVariedReport));
+  expect((await backend.asMaintainer('/')).status).toBe(503);
+  await mend();
+  await backend.expectSummariesRight();
+});
+
+test('a database of the first release opens with its reports and token', async ({ backend }) => {
+  const { token } = backend;
+  await backend.postAll(times(10, aVariedReport));
+  await backend.expectSummariesRight();
+  await backend.sql('drop table uncounted');
+  await backend.sql(`delete from kysely_migration where name <> '001-reports'`);
+  await backend.start();
+  await backend.postAll(times(10, aVariedReport));
+  expect(backend.token).toBe(token);
+  expect(await backend.sql('select id from reports')).toHaveLength(20);
+  await backend.expectSummariesRight();
+});
 
 test('a report is deleted 90 days after it arrived, with its share of every count', async ({ backend }) => {
   for (let round = 0; round < 11; round++) await backend.postAll(times(100, aVariedReport));

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { html } from 'hono/html';
 import { StackMapper } from '../sourceMaps';
 import { type Listing, ORDERS } from '../store/queries';
+import { countNewReports } from '../store/reports';
 import type { Database } from '../store/schema';
 import { storable } from '../store/text';
 import { RETENTION_DAYS } from '../time';
@@ -12,6 +13,7 @@ import { overviewPage } from './overview';
 export function pageRoutes(db: Database) {
   const mapper = new StackMapper(db);
   return new Hono().get('/', async (c) => {
+    await countNewReports(db);
     const param = (name: string) => storable(c.req.query(name) ?? '');
     const page = /^[1-9]\d{0,5}$/.test(param('page')) ? Number(param('page')) : 1;
     if (!param('cause')) {

@@ -37,9 +37,11 @@ export interface TallyRow {
 /** The `cause_id` of the tallies over all causes. */
 export const ALL_CAUSES = '*';
 
-/** `causes`, `tallies` and `cause_installs` summarise `reports`, and change in the same transaction. */
+/** `causes`, `tallies` and `cause_installs` summarise `reports`, but for those still in `uncounted`. */
 export type Database = Kysely<{
   reports: ReportRow;
+  /** One row a commit, with a JSON array of its reports' facts. */
+  uncounted: { facts: string };
   causes: CauseRow;
   tallies: TallyRow;
   cause_installs: { cause_id: string; install_id: string; reports: number };
@@ -83,5 +85,8 @@ export const MIGRATIONS: Record<string, Migration> = {
       await table('source_maps', ['app_version', 'bundle'], ['upload_id', 'text']);
       await table('settings', ['name'], ['value']);
     },
+  },
+  '002-uncounted': {
+    up: ({ schema }) => schema.createTable('uncounted').addColumn('facts', 'text').execute(),
   },
 };

@@ -1,18 +1,23 @@
 import { sql } from 'kysely';
-import { titleOf } from '../cause';
 import { DAY, dayOf, RETENTION_DAYS } from '../time';
 import { ALL_CAUSES, type CauseRow, type Database, type Facet, type ReportRow, type TallyRow } from './schema';
+
+/** What the summaries need of a report. */
+export type Facts = Omit<ReportRow, 'id' | 'message' | 'stack' | 'breadcrumbs'> & { title: string };
 
 /** Whether reports are being added or taken away. */
 type Sign = 1 | -1;
 
-/** Copies of the server that lock rows in one order cannot deadlock. */
-export function inKeyOrder<Row>(rows: Map<string, Row>): Row[] {
-  return [...rows.keys()].sort().map((key) => rows.get(key)!);
+/** Well within the 32,766 parameters that SQLite allows a statement. */
+const ROWS_A_STATEMENT = 2000;
+
+function* statementsOf<Row>(changes: Map<string, Row>): Generator<Row[]> {
+  const rows = [...changes.values()];
+  while (rows.length > 0) yield rows.splice(0, ROWS_A_STATEMENT);
 }
 
 /** When the crash happened, or when it arrived if the phone's clock cannot be right. */
-function plausibleTime({ occurred_at, received_at }: ReportRow): number {
+function plausibleTime({ occurred_at, received_at }: Facts): number {
   const age = received_at - occurred_at;
   return age >= 0 && age < RETENTION_DAYS * DAY ? occurred_at : received_at;
 }
@@ -20,7 +25,7 @@ function plausibleTime({ occurred_at, received_at }: ReportRow): number {
 const added = (table: string, column: string) =>
   sql<number>`${sql.ref(`${table}.${column}`)} + excluded.${sql.ref(column)}`;
 
-async function tallyFacets(tx: Database, reports: ReportRow[], sign: Sign): Promise<void> {
+async function tallyFacets(tx: Database, reports: Facts[], sign: Sign): Promise<void> {
   const changes = new Map<string, TallyRow>();
   const count = (cause_id: string, facet: Facet, value: string | null) => {
     if (value === null) return;
@@ -39,80 +44,80 @@ async function tallyFacets(tx: Database, reports: ReportRow[], sign: Sign): Prom
     count(report.cause_id, 'os', report.os_version);
     count(report.cause_id, 'kind', report.kind);
   }
-  await tx
-    .insertInto('tallies')
-    .values(inKeyOrder(changes))
-    .onConflict((conflict) =>
-      conflict.columns(['cause_id', 'facet', 'value']).doUpdateSet({ reports: added('tallies', 'reports') }),
-    )
-    .execute();
-  if (sign > 0) return;
-  const causeIds = [ALL_CAUSES, ...new Set(reports.map(({ cause_id }) => cause_id))];
-  await tx.deleteFrom('tallies').where('cause_id', 'in', causeIds).where('reports', '=', 0).execute();
+  for (const rows of statementsOf(changes)) {
+    await tx
+      .insertInto('tallies')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.columns(['cause_id', 'facet', 'value']).doUpdateSet({ reports: added('tallies', 'reports') }),
+      )
+      .execute();
+  }
 }
 
 /** Returns a cause's id once for each install that it gained or lost. */
-async function tallyInstalls(tx: Database, reports: ReportRow[], sign: Sign): Promise<string[]> {
+async function tallyInstalls(tx: Database, reports: Facts[], sign: Sign): Promise<string[]> {
   const changes = new Map<string, { cause_id: string; install_id: string; reports: number }>();
   for (const { cause_id, install_id } of reports) {
     const key = cause_id + install_id;
     changes.set(key, { cause_id, install_id, reports: (changes.get(key)?.reports ?? 0) + sign });
   }
-  const totals = await tx
-    .insertInto('cause_installs')
-    .values(inKeyOrder(changes))
-    .onConflict((conflict) =>
-      conflict.columns(['cause_id', 'install_id']).doUpdateSet({ reports: added('cause_installs', 'reports') }),
-    )
-    .returningAll()
-    .execute();
-  if (sign > 0) {
-    return totals
-      .filter((total) => total.reports === changes.get(total.cause_id + total.install_id)?.reports)
-      .map(({ cause_id }) => cause_id);
-  }
-  const gone = totals.filter((total) => total.reports === 0);
-  for (const { cause_id, install_id } of gone) {
-    await tx
-      .deleteFrom('cause_installs')
-      .where('cause_id', '=', cause_id)
-      .where('install_id', '=', install_id)
+  const changedCauses = [];
+  for (const rows of statementsOf(changes)) {
+    const totals = await tx
+      .insertInto('cause_installs')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.columns(['cause_id', 'install_id']).doUpdateSet({ reports: added('cause_installs', 'reports') }),
+      )
+      .returningAll()
       .execute();
+    for (const { cause_id, install_id, reports: total } of totals) {
+      const isNew = total === changes.get(cause_id + install_id)?.reports;
+      if (isNew || total === 0) changedCauses.push(cause_id);
+      if (total === 0) {
+        await tx
+          .deleteFrom('cause_installs')
+          .where('cause_id', '=', cause_id)
+          .where('install_id', '=', install_id)
+          .execute();
+      }
+    }
   }
-  return gone.map(({ cause_id }) => cause_id);
+  return changedCauses;
 }
 
-async function tallyCauses(tx: Database, reports: ReportRow[], installChanges: string[], sign: Sign): Promise<void> {
+async function tallyCauses(tx: Database, reports: Facts[], installChanges: string[], sign: Sign): Promise<void> {
   const changes = new Map<string, CauseRow>();
-  for (const { cause_id: id, message, received_at } of reports) {
+  for (const { cause_id: id, title, received_at } of reports.toSorted((a, b) => b.received_at - a.received_at)) {
     const change = changes.get(id);
     if (change) change.reports += sign;
-    else changes.set(id, { id, title: titleOf(message), reports: sign, installs: 0, last_received_at: received_at });
+    else changes.set(id, { id, title, reports: sign, installs: 0, last_received_at: received_at });
   }
   for (const id of installChanges) changes.get(id)!.installs += sign;
-  await tx
-    .insertInto('causes')
-    .values(inKeyOrder(changes))
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((eb) => ({
-        reports: added('causes', 'reports'),
-        installs: added('causes', 'installs'),
-        // Taken from the newest report, so that no words outlive the report they came from.
-        ...(sign > 0 && { title: eb.ref('excluded.title'), last_received_at: eb.ref('excluded.last_received_at') }),
-      })),
-    )
-    .execute();
-  if (sign > 0) return;
-  await tx
-    .deleteFrom('causes')
-    .where('id', 'in', [...changes.keys()])
-    .where('reports', '=', 0)
-    .execute();
+  for (const rows of statementsOf(changes)) {
+    await tx
+      .insertInto('causes')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet((eb) => ({
+          reports: added('causes', 'reports'),
+          installs: added('causes', 'installs'),
+          // Taken from the newest report, so that no words outlive the report they came from.
+          ...(sign > 0 && { title: eb.ref('excluded.title'), last_received_at: eb.ref('excluded.last_received_at') }),
+        })),
+      )
+      .execute();
+  }
 }
 
 /** Adds reports to the summary tables, or takes them out by the same rules. */
-export async function summarise(tx: Database, reports: ReportRow[], sign: Sign): Promise<void> {
+export async function summarise(tx: Database, reports: Facts[], sign: Sign): Promise<void> {
   if (reports.length === 0) return;
   await tallyFacets(tx, reports, sign);
   await tallyCauses(tx, reports, await tallyInstalls(tx, reports, sign), sign);
+  if (sign > 0) return;
+  const causeIds = [ALL_CAUSES, ...new Set(reports.map(({ cause_id }) => cause_id))];
+  await tx.deleteFrom('tallies').where('cause_id', 'in', causeIds).where('reports', '=', 0).execute();
+  await tx.deleteFrom('causes').where('id', 'in', causeIds).where('reports', '=', 0).execute();
 }

@@ -99,6 +99,7 @@ class Backend {
 
   /** The summary tables must say what counting the reports afresh says. */
   async expectSummariesRight() {
+    await Promise.all(times(2, () => this.asMaintainer('/')));
     const expectSame = async (kept, counted) => {
       const [a, b] = await Promise.all([kept, counted].map((text) => this.sql(`${text} order by 1, 2`)));
       base.expect(a).toEqual(b);
