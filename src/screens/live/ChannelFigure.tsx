@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/Icon';
 import { Readout } from '@/ui/Readout';
@@ -30,7 +31,9 @@ export function useChannel(channel: Channel, name: string) {
   };
 }
 
-export function ChannelHeader({ channel, name, word, status, color }: ShownChannel) {
+type HeaderProps = Pick<ShownChannel, 'channel' | 'name' | 'word' | 'status' | 'color'>;
+
+const Header = memo(function Header({ channel, name, word, status, color }: HeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.name}>
@@ -42,6 +45,11 @@ export function ChannelHeader({ channel, name, word, status, color }: ShownChann
       {word !== null && <Tag text={word} tone={status} />}
     </View>
   );
+});
+
+/** It takes only its own fields, so a new figure does not render it. */
+export function ChannelHeader({ channel, name, word, status, color }: ShownChannel) {
+  return <Header channel={channel} name={name} word={word} status={status} color={color} />;
 }
 
 export function ChannelFigure({ figure, color, variant }: ShownChannel & { variant?: 'hero' | 'figure' }) {
