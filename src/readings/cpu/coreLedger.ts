@@ -15,15 +15,13 @@ export interface Window {
   steady: boolean;
 }
 
-/** The counters are read a little after the snapshot's clock. */
-const SKEW_MS = 25;
 const WAKE_UPS_PER_SECOND = { frequent: 10, constant: 25 };
 /** A core that is taken to be asleep is still charged this much work for each time it woke. */
 const WORK_PER_WAKE_UP_MS = 10;
 /** A smaller share of a window is not worth a guess. */
 export const NEGLIGIBLE = 0.1;
-/** How many visits in a row it takes to trust the wake again with a core that it has missed. */
-const VISITS_TO_FORGIVE = 15;
+/** How many visits it takes to trust the wake again with a core that it has missed. */
+const VISITS_TO_FORGIVE = { perWindowMissed: 3, most: 15 };
 
 function isSteady(now: Omit<Window, 'steady'>, before: Omit<Window, 'steady'>): boolean {
   const perSecond = ({ wakeUps, lengthMs }: typeof now) => (wakeUps * 1000) / lengthMs;
@@ -40,6 +38,7 @@ export class CoreLedger {
   habit: Activity | null = null;
   /** It was seen to sleep, and cannot wake without its counters moving. */
   resting = false;
+  everVisited = false;
   silentForMs = 0;
   private visitsOwed = 0;
   private assumedIdleMs = 0;
@@ -64,7 +63,7 @@ export class CoreLedger {
     const creditedMs = after.idleMs - before.idleMs;
     const wakeUps = after.wakeUps - before.wakeUps;
     if (creditedMs < 0 || wakeUps < 0 || after.states !== before.states || after.idleMs === 0) return null;
-    if (this.missed) this.visitsOwed = visited ? this.visitsOwed - 1 : VISITS_TO_FORGIVE;
+    if (this.missed && visited) this.visitsOwed--;
     const silent = creditedMs === 0 && wakeUps === 0;
     const idleMs = silent ? 0 : this.settle(creditedMs, lengthMs);
     const window = { lengthMs, unexplained: 1 - idleMs / lengthMs, wakeUps, silent };
@@ -87,12 +86,14 @@ export class CoreLedger {
 
   /** Returns the part of the credit that falls in this window. */
   private settle(creditedMs: number, lengthMs: number): number {
-    const sleptBefore = creditedMs > lengthMs + SKEW_MS;
-    if (sleptBefore) this.visitsOwed = VISITS_TO_FORGIVE;
+    // More idle time than the window holds proves that the previous wake missed the core.
+    const windowsMissed = Math.max(0, Math.ceil(creditedMs / lengthMs - 1 - NEGLIGIBLE));
+    const { perWindowMissed, most } = VISITS_TO_FORGIVE;
+    this.visitsOwed = Math.min(most, this.visitsOwed + windowsMissed * perWindowMissed);
     // A sleep through the silent windows would have been credited whole.
     if (creditedMs < this.silentForMs) this.habit = 'busy';
     else if (creditedMs > lengthMs * (2 - NEGLIGIBLE)) this.habit = 'asleep';
-    const earlierMs = Math.max(this.assumedIdleMs, sleptBefore ? this.silentForMs : 0);
+    const earlierMs = Math.max(this.assumedIdleMs, windowsMissed > 0 ? this.silentForMs : 0);
     return Math.min(lengthMs, creditedMs >= earlierMs ? creditedMs - earlierMs : creditedMs);
   }
 }

@@ -22,7 +22,7 @@ export interface CoreUsage {
 interface Core extends CoreSight {
   ledger: CoreLedger;
   window: Window;
-  clockBefore: number | null;
+  before: CoreSight;
   guess: Activity | null;
   hunch: boolean;
 }
@@ -35,18 +35,19 @@ const LOAD = { notable: 0.4, heavy: 0.6, full: 0.85 };
 const LONG_SLEEP_MS = 50;
 
 const clockIsLow = ({ clock }: Core) => clock !== null && clock <= CLOCK.low;
-const clockStaysHigh = ({ clock, clockBefore }: Core) => Math.min(clock ?? 0, clockBefore ?? 0) >= CLOCK.high;
+const clockStaysHigh = ({ clock, before }: Core) => Math.min(clock ?? 0, before.clock ?? 0) >= CLOCK.high;
 const siblingsOf = (core: Core, all: Core[]) => all.filter((other) => other.cluster === core.cluster);
 const looksHeavy = ({ window }: Core) => window.unexplained >= LOAD.heavy;
 
 /** The wake goes to idle cores first, so a core that it passes over is at work, unless it is parked or out of reach. */
 function wakeVouchesFor(core: Core, all: Core[]): boolean {
-  if (core.ledger.missed || core.ledger.resting) return false;
-  if (clockStaysHigh(core)) return true;
-  const reached = siblingsOf(core, all).some(({ visited }) => visited);
-  if (!core.window.silent) return reached && !(clockIsLow(core) && looksHeavy(core));
+  const siblings = siblingsOf(core, all);
+  const inReach = siblings.some(({ ledger }) => ledger.everVisited);
+  if (!inReach || siblings.some(({ ledger }) => ledger.missed || ledger.resting)) return false;
+  if (!core.window.silent) return !(clockIsLow(core) && looksHeavy(core));
   // With no clock to go by, silence is work only on a chip of equal cores, which parks none.
-  return core.clock === null && all.every(({ cluster }) => cluster === core.cluster);
+  if (core.clock === null) return siblings.length === all.length;
+  return core.before.visited ? !clockIsLow(core) : clockStaysHigh(core);
 }
 
 function hunchAbout({ ledger, window }: Core, witnesses: Core[]): Activity {
@@ -79,7 +80,7 @@ function explainClock(siblings: Core[]) {
   const suspects = siblings.filter((core) => {
     if (core.guess === null || !looksHeavy(core) || core.clock === null || clockIsLow(core)) return false;
     if (core.ledger.resting) return unexplained && clockStaysHigh(core);
-    return clockStaysHigh(core) || (unexplained && (!core.window.silent || core.clock === core.clockBefore));
+    return clockStaysHigh(core) || (unexplained && (!core.window.silent || core.clock === core.before.clock));
   });
   const [likeliest] = suspects.sort((a, b) => a.ledger.silentForMs - b.ledger.silentForMs);
   if (likeliest) likeliest.guess = 'busy';
@@ -98,9 +99,10 @@ export class IdleUsage {
     this.wakeRuns ||= after.filter(({ visited }) => visited).length > 1;
     const cores = this.ledgers.map((ledger, at): Core | null => {
       const [start, end] = [before?.[at], after[at]];
+      ledger.everVisited ||= end?.visited ?? false;
       const window =
         start?.counters && end?.counters && ledger.open(start.counters, end.counters, lengthMs, end.visited);
-      if (window) return { ...end, ledger, window, clockBefore: start.clock, guess: null, hunch: false };
+      if (window) return { ...end, ledger, window, before: start, guess: null, hunch: false };
       ledger.forget();
       return null;
     });

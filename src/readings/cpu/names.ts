@@ -88,7 +88,6 @@ const CHIPS_BY_BRAND: Record<string, Record<string, string>> = {
     SM7550: '7 Gen 3',
     SM7635: '7s Gen 3',
     SM7675: '7+ Gen 3',
-    SM8150: '855',
     SM8350: '888',
     SM8450: '8 Gen 1',
     SM8475: '8+ Gen 1',
@@ -98,7 +97,7 @@ const CHIPS_BY_BRAND: Record<string, Record<string, string>> = {
     SM8750: '8 Elite',
     SM8850: '8 Elite Gen 5',
   },
-  'MediaTek Dimensity': { MT6893: '1200', MT6983: '9000', MT6985: '9200', MT6989: '9300', MT6991: '9400' },
+  'MediaTek Dimensity': { MT6983: '9000', MT6985: '9200', MT6989: '9300', MT6991: '9400' },
   'Samsung Exynos': {
     S5E8825: '1280',
     S5E8835: '1380',
