@@ -33,6 +33,21 @@ export interface Measurement {
   charging?: boolean;
 }
 
+export interface Figure {
+  value: number;
+  approximate: boolean;
+}
+
+/** The lowest value and the highest peak of one or more points. */
+export function extremesOf(points: readonly Point[]): Record<'min' | 'max', Figure> {
+  const lowest = points.reduce((best, point) => (point.min < best.min ? point : best));
+  const highest = points.reduce((best, point) => (point.max > best.max ? point : best));
+  return {
+    min: { value: lowest.min, approximate: lowest.approximate },
+    max: { value: highest.max, approximate: highest.approximate },
+  };
+}
+
 /** Adds to spans that are in order, growing the last one if the two touch. */
 export function addSpan(spans: Span[], from: number, to: number): void {
   const last = spans.at(-1);

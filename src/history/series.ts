@@ -1,15 +1,10 @@
-import { addSpan, type Point, type Series } from '@/chart/series';
+import { addSpan, extremesOf, type Figure, type Point, type Series } from '@/chart/series';
 import type { Store } from '@/database/store';
 import type { Span } from '@/time';
 import type { Metric } from './metrics';
 
 /** On a phone this gives a column to about every point of width. */
 export const SCREEN_COLUMNS = 288;
-
-export interface Figure {
-  value: number;
-  approximate: boolean;
-}
 
 /** The mean is weighted by time and leaves out gaps; the highest is the highest peak. */
 export type Stats = Record<'min' | 'mean' | 'max', Figure>;
@@ -112,11 +107,7 @@ const within = (mean: number, min: number, max: number) => Math.min(max, Math.ma
 
 function statsOf(points: Point[], mean: number): Stats | null {
   if (points.length === 0) return null;
-  const lowest = points.reduce((best, point) => (point.min < best.min ? point : best));
-  const highest = points.reduce((best, point) => (point.max > best.max ? point : best));
-  return {
-    min: { value: lowest.min, approximate: lowest.approximate },
-    mean: { value: within(mean, lowest.min, highest.max), approximate: points.some((point) => point.approximate) },
-    max: { value: highest.max, approximate: highest.approximate },
-  };
+  const { min, max } = extremesOf(points);
+  const approximate = points.some((point) => point.approximate);
+  return { min, mean: { value: within(mean, min.value, max.value), approximate }, max };
 }

@@ -33,6 +33,16 @@ function Plots({ graph: { histories, span, moment } }: { graph: Graph }) {
   return (
     <>
       <Charts charts={charts} span={span} highlight={moment} />
+      {histories
+        .filter(({ stats }) => !stats)
+        .map(({ metric }) => (
+          <View key={metric.id}>
+            <Text variant="label" color={metric.channel}>
+              {metric.title(locale)}
+            </Text>
+            <Text color="muted">{locale.t('history.notReported')}</Text>
+          </View>
+        ))}
       <Text testID="coverage" variant="caption" color="muted">
         {locale.t('history.coverage', { percent: locale.quantity('percent', percent) })}
       </Text>

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer, useState } from 'react';
+import { AppState } from 'react-native';
 import { getGraph, type Graph, type GraphRequest } from '@/history/graph';
 import { useCore } from '../useCore';
 import { useLive } from '../useWatched';
@@ -20,7 +21,7 @@ export function useGraph({ metrics, rangeMs, usualRangeMs, moment }: GraphReques
   const occasion = useLive((live) => `${store.revision('samples')} ${live.state === 'waiting'}`);
 
   useEffect(() => {
-    if (!focused) return undefined;
+    if (!focused || AppState.currentState === 'background') return undefined;
     let current = true;
     getGraph(store, clock.now(), { metrics, rangeMs, usualRangeMs, moment }).then(
       (graph) => current && setState({ graph, failed: false }),

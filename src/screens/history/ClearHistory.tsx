@@ -1,19 +1,19 @@
 import { useState } from 'react';
-import { clearHistory } from '@/history/samples';
+import { HistoryService } from '@/monitor/historyService';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { useLocale } from '@/ui/useLocale';
-import { useCore } from '../useCore';
+import { useService } from '../useCore';
 
 export function ClearHistory() {
   const { t } = useLocale();
-  const { store } = useCore();
+  const history = useService(HistoryService);
   const [step, setStep] = useState<'closed' | 'asking' | 'clearing' | 'failed'>('closed');
 
   function clear() {
     setStep('clearing');
-    clearHistory(store).then(
+    history.clear().then(
       () => setStep('closed'),
       () => setStep('failed'),
     );

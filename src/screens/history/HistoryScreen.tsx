@@ -12,6 +12,7 @@ import { RangePicker } from '../graph/RangePicker';
 import { useGraph } from '../graph/useGraph';
 import { useCore } from '../useCore';
 import { useWatched } from '../useWatched';
+import { BackgroundStatus } from './BackgroundStatus';
 import { ClearHistory } from './ClearHistory';
 import { MetricPicker } from './MetricPicker';
 import { useHistoryView } from './useHistoryView';
@@ -45,6 +46,7 @@ export function HistoryScreen() {
       )}
       <GraphPanel {...loaded} />
       <MetricPicker metrics={metrics} value={metric} onChange={({ id }) => change({ metricId: id })} />
+      <BackgroundStatus />
       <ClearHistory />
     </Screen>
   );

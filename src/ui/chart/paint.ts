@@ -55,7 +55,7 @@ function paintTrace(pen: Pen, trace: Trace, color: string, { plot, colors }: Pai
   const isDense = trace.marks.length > plot.box.width / 3;
   const width = isDense ? 1.25 : 2;
   pen.fill(peakArea(trace), withOpacity(color, PEAK_OPACITY));
-  pen.stroke(peakArea(trace), withOpacity(color, 0.4), 0.75);
+  pen.stroke(peakArea(trace), withOpacity(color, 0.55), 0.75);
   pen.stroke(meanLine(trace, 'exact'), color, width);
   pen.stroke(meanLine(trace, 'approximate'), color, width, [width / 2, width * 2]);
   for (const { x, y, point } of trace.dots) {

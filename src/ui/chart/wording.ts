@@ -1,4 +1,4 @@
-import type { Point } from '@/chart/series';
+import { extremesOf, type Figure, type Point } from '@/chart/series';
 import type { Stop } from '@/chart/stops';
 import { bandName, bandOf } from '@/chart/valueAxis';
 import type { Locale } from '@/i18n/locale';
@@ -37,9 +37,9 @@ export function describeStop({ marks }: Stop, spec: ChartSpec, time: TimeLabels,
 export const spoken = ({ time, values }: StopText) =>
   [...values.flatMap(({ name, value, notes }) => [name, value, ...notes]), time].filter(Boolean).join(', ');
 
-export function summarise({ title, series, format }: ChartSpec, { t }: Locale): string {
+export function summarise({ title, series, format }: ChartSpec, { t, approximately }: Locale): string {
   const points = series.flatMap((one) => one.points);
-  const min = format(Math.min(...points.map((point) => point.min)));
-  const max = format(Math.max(...points.map((point) => point.max)));
-  return t('history.summary', { name: title, min, max });
+  const { min, max } = extremesOf(points);
+  const say = ({ value, approximate }: Figure) => approximately(format(value), approximate);
+  return t('history.summary', { name: title, min: say(min), max: say(max) });
 }
