@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES } from '@/i18n/languages';
 import makeConfig from '../../app.config';
 import eas from '../../eas.json';
 
@@ -23,4 +24,9 @@ test('the crash address must be plain HTTPS', () => {
   for (const address of ['http://crash.example', 'crash.example', 'https://me:secret@crash.example']) {
     expect(() => extraWith({ CRASH_REPORT_URL: address })).toThrow('CRASH_REPORT_URL must');
   }
+});
+
+test("Android is told of exactly the app's languages", () => {
+  const [, options] = makeConfig().plugins.find(([name]) => name === 'expo-localization');
+  expect(options.supportedLocales).toEqual(LANGUAGE_CODES);
 });
