@@ -28,7 +28,8 @@ function timeBetween(fired: Moment, moment: Moment): number {
   const uptime = moment.uptimeMs - fired.uptimeMs;
   if (fired.bootCount !== null && moment.bootCount !== null) {
     if (fired.bootCount === moment.bootCount) return Math.abs(uptime);
-    return fired.bootCount < moment.bootCount ? timeAcrossBoots(fired, moment) : timeAcrossBoots(moment, fired);
+    const isPast = moment.bootCount < fired.bootCount && moment.firedAt < fired.firedAt;
+    return isPast ? timeAcrossBoots(moment, fired) : timeAcrossBoots(fired, moment);
   }
   // With no boot count, a reboot shows only as an uptime that fell while the wall clock did not fall with it.
   const clocksAgree = Math.abs(moment.firedAt - fired.firedAt - uptime) < CLOCK_DRIFT_MS;

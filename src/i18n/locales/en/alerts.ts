@@ -26,7 +26,6 @@ export const alerts = {
   ruleAbove: 'At or above {{threshold}} for {{time}}',
   ruleBelow: 'Below {{threshold}} free for {{time}}',
   ruleCooldown: 'At most once every {{time}}',
-  edit: 'Edit: {{name}}',
   notExposed: 'This device does not expose this reading, so this alert cannot fire.',
   rulesNote:
     'Alerts only inform. In the background, one sample past the threshold is enough. Thresholds do not change the colours or the health score.',

@@ -1,1 +1,34 @@
-export const settings = {} as const;
+export const settings = {
+  tagline: 'See why your phone feels hot or slow.',
+  measures: 'Shows what it can measure',
+  measuresDetail: 'CPU, RAM, temperature, battery and storage. Figures are approximate and vary by phone.',
+  keeps: 'Keeps a week of history',
+  keepsDetail: 'Graphs, alerts and PDF reports. It works offline, and readings stay on your phone.',
+  neverActs: 'Never acts on your phone',
+  neverActsDetail: 'It does not cool, speed up or optimise the phone, change its settings or delete your files.',
+  continue: 'Continue',
+  permissionNext: 'Next, you can allow notifications for alerts.',
+  crashReporting: 'Send crash reports',
+  crashReportingDetail: 'The error, app version, phone model and a random install ID. Never your readings.',
+  interval: 'Background sampling interval',
+  intervalNote: 'How often a sample is taken while the app is closed. The system may delay or skip some.',
+  tempUnit: 'Temperature unit',
+  language: 'Language',
+  followPhone: 'Follow the phone',
+  machineTranslated: 'Languages other than English are machine-translated.',
+  notSaved: 'This setting could not be saved. It lasts until the app closes.',
+  about: 'About',
+  aboutDetail: 'Limitations, and what is sent',
+  version: 'Version {{appVersion}}',
+  limits: 'Limitations',
+  limitReadings:
+    'Some phones do not expose CPU usage, clocks or temperatures. “Temperature” is the battery’s. A figure marked ≈ is an estimate, and never causes an alert.',
+  limitBackground: 'The system may delay or skip background samples, so graphs can have gaps and alerts can be late.',
+  sent: 'What is sent',
+  sentReadings:
+    'Your readings, alerts and reports leave the phone only when you share them. There are no trackers, and no cloud backup.',
+  sentCrash:
+    'If you turn on crash reports, each error is sent over HTTPS to the app’s own server with its message, kind, stack trace and time, the names of the last screens you opened, the app and system versions, the phone model, and random IDs for the report and this install.',
+  sentOff: 'Turning them off deletes the install ID and any report still waiting.',
+  sentNothing: 'This build has no crash server, so it sends nothing at all.',
+} as const;

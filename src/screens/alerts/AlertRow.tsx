@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { AlertEvent } from '@/alerts/events';
+import { CHANNEL_OF, graphLink } from '@/alerts/graphLink';
+import { describeAlert } from '@/alerts/wording';
+import { Icon } from '@/ui/Icon';
+import { Readout } from '@/ui/Readout';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { useLocale } from '@/ui/useLocale';
+import { CHANNELS } from '../live/channels';
+import { useCore } from '../useCore';
+
+interface AlertRowProps {
+  event: AlertEvent;
+  first: boolean;
+  last: boolean;
+}
+
+export const AlertRow = memo(function AlertRow({ event, first, last }: AlertRowProps) {
+  const locale = useLocale();
+  const styles = useStyles();
+  const { clock } = useCore();
+  const { title, value, threshold } = describeAlert(event, locale);
+  const channel = CHANNEL_OF[event.type];
+  const thisYear = new Date(event.firedAt).getFullYear() === new Date(clock.now()).getFullYear();
+
+  return (
+    <Touch
+      testID="alert-event"
+      onPress={() => router.navigate(graphLink(event, clock.now()))}
+      style={[styles.row, first ? styles.first : styles.parted, last && styles.last]}
+    >
+      <Icon name={CHANNELS[channel].icon} color={channel} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <View style={styles.title}>
+            <Text variant="label" style={styles.shrink}>
+              {title}
+            </Text>
+            {!event.read && <Tag text={locale.t('alerts.new')} tone="high" />}
+          </View>
+          <Readout variant="figure" text={value} />
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="muted" style={styles.shrink}>
+            {(thisYear ? locale.dateTime : locale.fullDateTime)(event.firedAt)}
+          </Text>
+          <Text variant="caption" color="muted" style={styles.shrink}>
+            {locale.t('alerts.thresholdWas', { threshold })}
+          </Text>
+        </View>
+      </View>
+    </Touch>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    backgroundColor: colors.panel,
+  },
+  first: { borderTopStartRadius: radius.panel, borderTopEndRadius: radius.panel },
+  last: { borderBottomStartRadius: radius.panel, borderBottomEndRadius: radius.panel },
+  parted: { borderTopWidth: 1, borderTopColor: colors.line },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+  title: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+  shrink: { flexShrink: 1 },
+}));
