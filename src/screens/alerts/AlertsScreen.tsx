@@ -33,7 +33,7 @@ export function AlertsScreen() {
           label={t('tabs.alerts')}
           options={VIEWS.map((value) => ({ value, label: t(`alerts.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={(chosen) => setView(chosen)}
         />
       </View>
       {view === 'list' ? (

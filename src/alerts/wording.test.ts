@@ -1,0 +1,23 @@
+import { LANGUAGE_CODES } from '@/i18n/languages';
+import { createLocale } from '@/i18n/locale';
+import { fieldOf, parseField } from './fields';
+import { describeAlert, editableText } from './wording';
+
+test.each([
+  ['storage_low', 19.97, 20, 'C', '19.9 %', '20 %'],
+  ['storage_low', 4.26, 10, 'C', '4.3 %', '10 %'],
+  ['ram_high', 75.24, 75.22, 'C', '75.3 %', '75.22 %'],
+  ['cpu_high', 100, 90, 'C', '100 %', '90 %'],
+  ['temp_high', 45, 45, 'F', '113 °F', '113 °F'],
+  ['temp_high', 38, 37.777777778, 'F', '100.4 °F', '100 °F'],
+])('%s at %d never reads as short of %d', (type, value, threshold, tempUnit, shownValue, shownThreshold) => {
+  const words = describeAlert({ type, value, threshold }, createLocale({ language: 'en', tempUnit }));
+  expect(words).toMatchObject({ value: shownValue, threshold: shownThreshold });
+});
+
+test.each(LANGUAGE_CODES)('what the editor shows in %s is read back as it was', (language) => {
+  const locale = createLocale({ language, tempUnit: 'C' });
+  const reread = (name, value) => parseField(fieldOf('temp_high', name), editableText(value, locale), 'C');
+  expect(reread('threshold', 45.25)).toEqual({ value: 45.25 });
+  expect(reread('cooldownMinutes', 1440)).toEqual({ value: 1440 });
+});
