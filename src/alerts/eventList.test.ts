@@ -39,7 +39,8 @@ test('a failed load keeps what was shown, and the next one recovers', async () =
   const store = aStore();
   await storeEvents(store, 2, NOW);
   const list = new EventList(store);
-  const rename = (from, to) => store.write('rename', (session) => session.execute(`alter table ${from} rename to ${to}`));
+  const rename = (from, to) =>
+    store.write('rename', (session) => session.execute(`alter table ${from} rename to ${to}`));
   await list.refresh(false);
 
   await rename('alert_events', 'elsewhere');

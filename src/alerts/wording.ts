@@ -4,8 +4,6 @@ import { SECOND } from '@/time';
 import { fieldOf, shownValue, type FieldProblem, type RuleField } from './fields';
 import type { AlertRule, Breach } from './rules';
 
-const decimalsOf = (value: number) => String(value).split('.')[1]?.length ?? 0;
-
 function unitOf({ quantity }: RuleField, { tempUnit }: Locale) {
   if (quantity !== 'temperature') return quantity;
   return tempUnit === 'F' ? 'fahrenheit' : 'celsius';
@@ -14,8 +12,9 @@ function unitOf({ quantity }: RuleField, { tempUnit }: Locale) {
 export const unitSymbol = (field: RuleField, locale: Locale) =>
   locale.t(`units.${unitOf(field, locale)}`, { value: '' }).trim();
 
+/** Written as it may be typed. */
 function withUnit(field: RuleField, shown: number, locale: Locale) {
-  return locale.quantity(unitOf(field, locale), shown, decimalsOf(shown));
+  return locale.t(`units.${unitOf(field, locale)}`, { value: editableText(shown, locale) });
 }
 
 function formatStored(field: RuleField, value: number, locale: Locale) {

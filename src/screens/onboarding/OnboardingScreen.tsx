@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { notifier } from '@/alerts/notifier';
 import { crashReporter } from '@/crash/reporter';
@@ -20,6 +20,7 @@ const POINTS = [
   { name: 'neverActs', icon: 'prohibit', color: 'temperature' },
 ] as const;
 
+const ROOM_FOR_PICTURE = 700;
 const COLUMN = { ...CONTENT_COLUMN, maxWidth: 520 };
 
 export function OnboardingScreen() {
@@ -27,6 +28,7 @@ export function OnboardingScreen() {
   const { settings } = useCore();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   function finish() {
     // The store shows a failed write itself, and live views go on without it.
@@ -37,7 +39,7 @@ export function OnboardingScreen() {
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Traces />
+        {height >= ROOM_FOR_PICTURE && <Traces />}
         <View style={styles.welcome}>
           <Heading level={1}>{t('common.appName')}</Heading>
           <Text color="muted">{t('settings.tagline')}</Text>

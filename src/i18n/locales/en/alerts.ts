@@ -14,7 +14,7 @@ export const alerts = {
   list: 'Recent',
   rules: 'Thresholds',
   empty: 'No alerts yet',
-  emptyHint: 'When a reading stays past its threshold, it is listed here.',
+  emptyHint: 'Readings that stay past a threshold appear here.',
   new: 'New',
   thresholdWas: 'Threshold {{threshold}}',
   loadFailed: 'The alerts could not be loaded.',
