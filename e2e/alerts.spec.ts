@@ -103,7 +103,7 @@ test('acceptance 7: RAM above a threshold of 50 for 60 s gives one event and one
   await saveThreshold(page, '50');
   await expect(page.getByTestId('unread-badge')).toHaveText('1');
   await choose(page, 'Recent');
-  await expect(page.getByTestId('alert-event')).toHaveText([/High RAM use.*New.*60 %.*Threshold 50 %/]);
+  await expect(page.getByTestId('alert-event')).toHaveText([/High RAM use.*60 %.*New.*Threshold 50 %/]);
   await expect(page.getByTestId('unread-badge')).toHaveCount(0);
 
   await expect(page.getByTestId('alert-event')).toHaveCount(2, { timeout: 90_000 });

@@ -37,9 +37,9 @@ export class EventList {
   }
 
   /** One at a time, since each load builds on the last. */
-  private load(next: (held: AlertEvent[]) => Promise<AlertEvent[]>): Promise<void> {
+  private load(fetchEvents: (held: AlertEvent[]) => Promise<AlertEvent[]>): Promise<void> {
     return (this.loading = this.loading
-      .then(() => next(this.events ?? []))
+      .then(() => fetchEvents(this.events ?? []))
       .then(
         (events) => ({ events, failed: false }),
         () => ({ failed: true }),

@@ -1,4 +1,4 @@
-export type TypedNumber = { value: number; unit: string } | { problem: 'notNumber' | 'ambiguous' };
+type TypedNumber = { value: number; unit: string } | { problem: 'notNumber' | 'ambiguous' };
 
 /** The zero of each script's digits: Arabic, Persian, Devanagari, full-width. */
 const ZEROS = [0x0660, 0x06f0, 0x0966, 0xff10];

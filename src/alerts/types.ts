@@ -1,4 +1,4 @@
-export interface Notice {
+interface Notice {
   /** It replaces the last notice with this id. */
   id: string;
   title: string;

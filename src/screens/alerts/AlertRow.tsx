@@ -38,16 +38,14 @@ export const AlertRow = memo(function AlertRow({ event, first, last }: AlertRowP
       <Icon name={CHANNELS[channel].icon} color={channel} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <View style={styles.title}>
-            <Text variant="label" style={styles.shrink}>
-              {title}
-            </Text>
-            {!event.read && <Tag text={locale.t('alerts.new')} tone="high" />}
-          </View>
+          <Text variant="label" style={styles.grow}>
+            {title}
+          </Text>
           <Readout variant="figure" text={value} />
         </View>
         <View style={styles.line}>
-          <Text variant="caption" color="muted" style={styles.shrink}>
+          {!event.read && <Tag text={locale.t('alerts.new')} tone="high" />}
+          <Text variant="caption" color="muted" style={styles.grow}>
             {(thisYear ? locale.dateTime : locale.fullDateTime)(event.firedAt)}
           </Text>
           <Text variant="caption" color="muted" style={styles.shrink}>
@@ -72,20 +70,7 @@ const useStyles = themedStyles((colors) => ({
   last: { borderBottomStartRadius: radius.panel, borderBottomEndRadius: radius.panel },
   parted: { borderTopWidth: 1, borderTopColor: colors.line },
   words: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
-  title: {
-    flexGrow: 1,
-    flexBasis: '55%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.s,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
 }));
