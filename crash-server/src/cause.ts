@@ -3,8 +3,8 @@ import { parseFrame } from './stack';
 
 const TELLING_FRAMES = 3;
 const MAX_TITLE = 300;
-/** Ids, addresses and numbers differ between two crashes with one cause. React's error numbers name the cause. */
-const INCIDENTALS = /\b[\da-f]{8}-[\da-f-]{27}\b|(?<!React error #)\b(?:\d[\w.]*|(?=[a-f]*\d)[\da-f]{6,}\b)/gi;
+/** Ids, addresses and numbers (`<n>` once the app has redacted them) vary within a cause. React's error numbers do not. */
+const INCIDENTALS = /<n>|\b[\da-f]{8}-[\da-f-]{27}\b|(?<!React error #)\b(?:\d[\w.]*|(?=[a-f]*\d)[\da-f]{6,}\b)/gi;
 
 export function titleOf(message: string): string {
   return message.trimStart().slice(0, MAX_TITLE).split('\n', 1)[0]!.toWellFormed();

@@ -11,6 +11,7 @@ test('a cause survives new positions, outer frames, bundle names, numbers and id
   expect(causeOf(`No ${crypto.randomUUID()}`, 'Error: x\n    at a (https://host.example/index-1a.js:3:4)')).toBe(
     causeOf(`No ${crypto.randomUUID()}`, 'a@https://host.example/index-2b.js:5:6'),
   );
+  expect(causeOf('Window a3f9c2 waited <n>', '')).toBe(causeOf('Window <n> waited <n>', ''));
   expect(causeOf('Oops', '\tat app.Probe.read(Probe.kt:12)')).toBe(causeOf('Oops', '\tat app.Probe.read(Probe.kt:40)'));
 });
 

@@ -5,10 +5,10 @@ const MAX_FRAME = 200;
 
 /** Applied in order. What an error says about the code stays; what it says about the data goes. */
 const REDACTIONS: [RegExp, string][] = [
-  [/[{[](?!\w+\])[^]*/g, '<data>'],
+  [/[{[](?![\w@/. -]{1,40}\])[^]*/g, '<data>'],
   [/(^|\W)(["'`])(?![\w.$]{0,60}\2)[^\n]*?(?:\2(?!\w)|$)/gm, '$1<text>'],
-  [/\b[a-z][\w+.-]*:\/\/\S+/gi, '<url>'],
   // A folder's name may hold spaces, so a path runs to the last separator on its line.
+  [/\b[a-z][\w+.-]*:\/\/(?:[^\n]*\/)?\S*/gi, '<url>'],
   [/(^|[\s(=:])(?:~?\/|[a-z]:\\)(?:[^\n]*[/\\])?\S+/gim, '$1<path>'],
   [/\S+@\S+/g, '<address>'],
   [/\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi, '<id>'],

@@ -29,8 +29,7 @@ function quietly(work: () => void): void {
 
 /** One launch's reporter. With no address in the build config it is the local one: it only writes its files. */
 export class QueueingReporter implements CrashReporter {
-  private readonly config = readBuildConfig();
-  private readonly launch: Launch = { at: Date.now(), appVersion: this.config.appVersion, breadcrumbs: [] };
+  private readonly launch: Launch = { at: Date.now(), appVersion: readBuildConfig().appVersion, breadcrumbs: [] };
   private readonly seenErrors = new Set<string>();
   private readonly triedReports = new Set<string>();
   private work = Promise.resolve();
@@ -66,7 +65,8 @@ export class QueueingReporter implements CrashReporter {
   breadcrumb(screen: string): void {
     const name = screen.slice(0, MAX_SCREEN_NAME).replace(/[?#].*/, '');
     if (!hasConsent()) {
-      this.launch.breadcrumbs = [];
+      // No trail is kept, only where the owner is, in case they turn reporting on there.
+      this.launch.breadcrumbs = [name];
     } else if (name !== this.launch.breadcrumbs.at(-1)) {
       this.launch.breadcrumbs = [...this.launch.breadcrumbs, name].slice(-MAX_BREADCRUMBS);
       quietly(() => updateJournal({ launch: this.launch }));
@@ -80,7 +80,7 @@ export class QueueingReporter implements CrashReporter {
 
   private catchUp(): void {
     const previous = readJournal().launch;
-    this.sendingBacklog = this.config.endpoint !== null && listQueue().length > 0;
+    this.sendingBacklog = readBuildConfig().endpoint !== null && listQueue().length > 0;
     this.send();
     this.later(() => {
       this.sendingBacklog = false;
@@ -110,7 +110,7 @@ export class QueueingReporter implements CrashReporter {
   }
 
   private send(): void {
-    const { endpoint } = this.config;
+    const { endpoint } = readBuildConfig();
     if (endpoint === null) return;
     this.later(async () => {
       if (listQueue().length > 0) await loadDelivery().deliverQueue(endpoint, this.triedReports);

@@ -243,6 +243,9 @@ button {
 }
 select {
   max-width: 12rem;
+  height: 48px;
+  padding-block: 0;
+  border-inline-end: 8px solid transparent;
 }
 .segments [aria-current='true'] {
   background: var(--text);
