@@ -3,6 +3,9 @@ const substitutes = require('./substitutes');
 
 const config = getDefaultConfig(__dirname);
 
+// The web build inlines the app config, which Metro's cache does not watch.
+config.cacheVersion = JSON.stringify(require('./app.config')());
+
 // expo-sqlite's web build imports its WebAssembly as an asset.
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [config.resolver.blockList, /[\\/](crash-server|bench)[\\/]node_modules[\\/]/].flat();

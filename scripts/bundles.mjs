@@ -6,7 +6,7 @@ import { fail, inProject, ROOT, run, say, tool } from './project.mjs';
 const SHARED_INPUTS = ['src', 'modules/hardware/src', 'patches', 'package-lock.json', 'scripts/bundles.mjs'];
 const NEVER_BUNDLED = /\.test\.|(^|[\\/])testing[\\/]/;
 /** What app.config.js and Expo take from the environment into the bundle. */
-const BUILD_SETTING = /^(EXPO_PUBLIC_|CRASH_)/;
+const BUILD_SETTING = /^(EXPO_PUBLIC_|CRASH_|APP_VARIANT$)/;
 
 function filesUnder(path) {
   if (!fs.existsSync(path)) return [];

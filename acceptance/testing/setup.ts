@@ -8,3 +8,4 @@ jest.mock('expo-localization', () => require('./fakeLocalization'));
 jest.mock('expo-notifications', () => require('@/alerts/testing/fakeNotifications'));
 jest.mock('expo-task-manager', () => require('@/monitor/testing/fakeTasks'));
 jest.mock('expo-background-task', () => require('@/monitor/testing/fakeTasks'));
+require('@/ui/testing/gradients');

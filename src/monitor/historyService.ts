@@ -65,12 +65,13 @@ export class HistoryService implements Participant {
 
   async getBackgroundRecord(): Promise<BackgroundRecord> {
     const { store, settings, clock, hardware } = this.core;
+    const limits = await hardware.system.getBackgroundLimits();
     const now = clock.now();
     return getBackgroundRecord(store, {
       now,
       bootedAt: this.lastMoment ? this.lastMoment.takenAt - (this.lastMoment.elapsedMs ?? 0) : now,
       intervalMs: settings.backgroundIntervalMin * MINUTE,
-      limits: await hardware.system.getBackgroundLimits(),
+      limits,
     });
   }
 

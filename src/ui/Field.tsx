@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text, textStyle } from './Text';
 import { themedStyles } from './theme';
@@ -6,6 +6,7 @@ import { radius, space, TOUCH_SIZE } from './tokens';
 import { useLocale } from './useLocale';
 
 interface FieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   /** Takes the hint's place. */

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { autorun } from 'mobx';
+import { reaction } from 'mobx';
 import { useCallback, useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import type { BackgroundRecord } from '@/history/backgroundRecord';
 import { HistoryService } from '@/monitor/historyService';
+import { LiveStore } from '@/monitor/liveStore';
 import { Banner } from '@/ui/Banner';
 import { Note, Panel } from '@/ui/Panel';
 import { FactRow } from '@/ui/Row';
@@ -19,22 +20,20 @@ function openBatterySettings() {
 function useBackgroundRecord(): BackgroundRecord | null {
   const { store } = useCore();
   const history = useService(HistoryService);
+  const live = useService(LiveStore);
   const [record, setRecord] = useState<BackgroundRecord | null>(null);
 
   useFocusEffect(
-    useCallback(() => {
-      const load = () => void history.getBackgroundRecord().then(setRecord, () => setRecord(null));
-      const stop = autorun(() => {
-        store.revision('samples');
-        if (AppState.currentState !== 'background') load();
-      });
-      // The owner may be back from lifting the limit.
-      const subscription = AppState.addEventListener('change', (state) => state === 'active' && load());
-      return () => {
-        stop();
-        subscription.remove();
-      };
-    }, [store, history]),
+    useCallback(
+      () =>
+        reaction(
+          // Readings start anew when the owner is back from lifting the limit.
+          () => [store.revision('samples'), live.state],
+          () => void history.getBackgroundRecord().then(setRecord, () => setRecord(null)),
+          { fireImmediately: true },
+        ),
+      [store, live, history],
+    ),
   );
   return record;
 }
@@ -59,6 +58,7 @@ export function BackgroundStatus() {
         <FactRow
           label={t('storage.background.last')}
           value={record.lastSampleAt === null ? t('storage.background.none') : dateTime(record.lastSampleAt)}
+          testID="last-background-sample"
         />
       </Panel>
     </>

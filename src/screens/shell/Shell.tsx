@@ -13,6 +13,7 @@ import { useColors } from '@/ui/theme';
 import { LocaleContext } from '@/ui/useLocale';
 import { CrashBoundary } from '../crash/CrashBoundary';
 import { StorageProblem } from '../storageProblem/StorageProblem';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { CoreContext } from '../useCore';
 import { applyLanguage } from './applyLanguage';
 import { SourceBanner } from './SourceBanner';
@@ -25,6 +26,8 @@ function Breadcrumbs() {
 
 export const Shell = observer(function Shell({ core }: { core: Core }) {
   const { locale } = core;
+  // Without a database it is not known whether this is the first launch, and live views go on.
+  const pastFirstLaunch = core.settings.onboardingDone || core.store.problem !== null;
   const { ground } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
   useEffect(() => startForeground(core), [core]);
@@ -44,7 +47,7 @@ export const Shell = observer(function Shell({ core }: { core: Core }) {
                     <SourceBanner />
                     <StorageProblem />
                     <CrashBoundary>
-                      <Stack screenOptions={{ headerShown: false }} />
+                      {pastFirstLaunch ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
                     </CrashBoundary>
                   </Direction>
                 </SafeAreaView>

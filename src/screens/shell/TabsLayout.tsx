@@ -9,6 +9,7 @@ import { themedStyles } from '@/ui/theme';
 import { CONTENT_WIDTH, radius, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLocale } from '@/ui/useLocale';
+import { useAlertTaps } from '../alerts/useAlertTaps';
 import { useService } from '../useCore';
 
 const TABS = [
@@ -65,6 +66,7 @@ const TabBar = observer(function TabBar({ state, navigation }: BottomTabBarProps
 });
 
 export function TabsLayout() {
+  useAlertTaps();
   return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
 }
 
