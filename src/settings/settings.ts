@@ -27,7 +27,7 @@ export class Settings implements SettingValues {
   backgroundIntervalMin: SettingValues['backgroundIntervalMin'] = 15;
   tempUnit: TempUnit = 'C';
   language: SettingValues['language'] = 'system';
-  onboardingDone = true;
+  onboardingDone = false;
 
   constructor(private readonly store: Store) {
     makeObservable(this, {
