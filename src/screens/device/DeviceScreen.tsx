@@ -27,6 +27,7 @@ function Facts({ about, access }: { about: Fact[]; access: Fact[] }) {
         ))}
       </Panel>
       <Button
+        testID="copy-all"
         icon={copying === 'done' ? 'check' : 'copy'}
         label={t(copying === 'done' ? 'device.copied' : 'device.copy')}
         onPress={copy}

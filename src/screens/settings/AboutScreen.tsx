@@ -10,7 +10,7 @@ const LIMITS = [
   'common.disclaimer',
   'settings.limitReadings',
   'settings.limitBackground',
-  'settings.machineTranslated',
+  'settings.englishOnly',
 ] as const;
 
 export function AboutScreen() {

@@ -26,7 +26,7 @@ export function LanguageScreen() {
           ))}
         </Panel>
       </View>
-      <Note>{t('settings.machineTranslated')}</Note>
+      <Note>{t('settings.englishOnly')}</Note>
     </Screen>
   );
 }

@@ -68,7 +68,7 @@ export const battery = {
   heat: 'Heat',
   headroom: 'Thermal headroom used',
   heatNote:
-    'Thermal status is the system’s own word on throttling. When headroom used reaches {{limit}}, throttling is severe.',
+    'Thermal status is the system’s own word on throttling. At {{limit}} of headroom used, throttling is severe.',
   zones: 'Sensors',
   showZones: 'Show all ({{total}})',
   hideZones: 'Show fewer',
