@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { stripVTControlCharacters } from 'node:util';
-import { installChromium, installPackages, installSqlite } from './install.mjs';
+import { installChromium, installFonts, installPackages, installSqlite } from './install.mjs';
 import { fail, spawnOptions, tool } from './project.mjs';
 
 /** The closing lines of Jest ("Tests: 1 failed, 2 passed, 3 total") and of Playwright ("  2 passed (1.0s)"). */
@@ -31,6 +31,7 @@ if (process.argv.length > 2)
 installPackages();
 installSqlite();
 installChromium();
+installFonts();
 
 const results = [
   await runStage('Lint, format and types', ['npm', 'run', '--silent', 'check']),
