@@ -19,6 +19,6 @@ export const history = {
   loadFailed: 'History could not be read.',
   clear: 'Clear history',
   clearQuestion: 'Clear history?',
-  clearWarning: 'All samples will be deleted for good. Alerts are kept.',
+  clearWarning: 'All samples will be deleted for good. Alerts, reports and recordings are kept.',
   clearFailed: 'History could not be cleared. Nothing was deleted.',
 } as const;

@@ -3,7 +3,7 @@ export const settings = {
   measures: 'Shows what it can measure',
   measuresDetail: 'CPU, RAM, temperature, battery and storage. Figures are approximate and vary by phone.',
   keeps: 'Keeps a week of history',
-  keepsDetail: 'Graphs, alerts and CSV exports. It works offline, and readings stay on your phone.',
+  keepsDetail: 'Graphs, alerts, recordings and PDF reports. It works offline, and readings stay on your phone.',
   neverActs: 'Never acts on your phone',
   neverActsDetail: 'The app does not cool, speed up or optimise the phone, change its settings or delete your files.',
   continue: 'Continue',
