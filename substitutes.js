@@ -3,5 +3,11 @@ const path = require('node:path');
 /** Modules inside libraries that the app replaces with its own, in Metro and Jest alike. */
 module.exports = [
   // WatermelonDB's native code has no release for current React Native, so its SQL goes through expo-sqlite.
-  { request: /\/makeDispatcher$/, path: path.join(__dirname, 'src/database/dispatcher.ts') },
-];
+  [/\/makeDispatcher$/, 'src/database/dispatcher.ts'],
+
+  // The rest keep unused code out of the bundle, since Metro bundles all that is imported.
+  [/\/__wmelonRxShim$/, 'src/substitutes/rx.js'],
+  [/^@shopify\/react-native-skia$/, 'src/substitutes/skia.js'],
+  // expo-router imports these for its native toolbars and native tabs. The second brings a 1 MB font.
+  [/^(@expo\/ui\/jetpack-compose|expo-symbols)$/, 'src/substitutes/leftOut.js'],
+].map(([request, file]) => ({ request, path: path.join(__dirname, file) }));

@@ -1,8 +1,8 @@
 // Runs before each test file of Jest's Android project.
-import '@shopify/react-native-skia/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@hardware/nativeModule', () => require('@hardware/testing/fakePhone'));
+jest.mock('@shopify/react-native-skia/src/specs/NativeSkiaModule', () => require('./fakeSkiaModule'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-localization', () => require('./fakeLocalization'));
 jest.mock('expo-notifications', () => require('@/alerts/testing/fakeNotifications'));

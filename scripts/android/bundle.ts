@@ -12,6 +12,10 @@ const NOT_FOR_THE_PHONE = [
   /^\/(src|modules)\/.*(\/testing\/|\.test\.|\.web\.)/,
   /canvaskit/i,
   /\/react-native-web\//,
+  // What substitutes.js keeps out.
+  /\/(react-reconciler|expo-symbols)\//,
+  /\/rxjs\/dist\/\w+\/index\.js$/,
+  /\/jetpack-compose\/index\./,
 ];
 
 /** Exports the Android bundle. With a source map beside it, the bytecode holds no debug info, as in a release. */
