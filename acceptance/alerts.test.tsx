@@ -104,7 +104,7 @@ test('acceptance 7: RAM above a threshold of 50 for 60 s gives one event and one
   await pass(6 * SECOND);
   expect(events()).toHaveLength(1);
   expect(notifications.shown).toMatchObject([
-    { title: 'High RAM use', body: 'RAM use reached 60 %. Your threshold is 50 %.' },
+    { title: 'High RAM use', body: 'RAM use reached 60\u00a0%. Your threshold is 50\u00a0%.' },
   ]);
 
   await pass(10 * MINUTE);
@@ -140,7 +140,7 @@ test('acceptance 11: after a switch to °F, 40 °C reads 104 °F everywhere', as
     },
   });
   await pass(4 * SECOND);
-  expect(notifications.shown.at(-1).body).toBe('The battery reached 40 °C. Your threshold is 40 °C.');
+  expect(notifications.shown.at(-1).body).toBe('The battery reached 40\u00a0°C. Your threshold is 40\u00a0°C.');
   const expectNoCelsius = () => expect(screen.queryAllByText(/°C/)).toEqual([]);
 
   await choose('Settings', 'button');
@@ -172,7 +172,7 @@ test('acceptance 11: after a switch to °F, 40 °C reads 104 °F everywhere', as
   expect((await getRules(store)).temp_high.threshold).toBe(40);
 
   await pass(MINUTE);
-  expect(notifications.shown.at(-1).body).toBe('The battery reached 104 °F. Your threshold is 104 °F.');
+  expect(notifications.shown.at(-1).body).toBe('The battery reached 104\u00a0°F. Your threshold is 104\u00a0°F.');
 });
 
 describe('the editor', () => {

@@ -119,12 +119,12 @@ test('a screen reader hears a summary and steps through the points', async () =>
   const chart = () => screen.getByRole('adjustable', { name: 'CPU usage: from 20 % to ≈98 %' });
   const step = (actionName) => fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName } });
 
-  expect(chart()).toHaveAccessibilityValue({ text: '20 %, Mar 2, 12:00' });
+  expect(chart()).toHaveAccessibilityValue({ text: '20\u00a0%, Mar 2, 12:00' });
   step('decrement');
   step('decrement');
-  expect(chart()).toHaveAccessibilityValue({ text: '≈75 %, Elevated, Peak ≈98 %, Mar 2, 11:59' });
+  expect(chart()).toHaveAccessibilityValue({ text: '≈75\u00a0%, Elevated, Peak ≈98\u00a0%, Mar 2, 11:59' });
   step('increment');
-  expect(chart()).toHaveAccessibilityValue({ text: '20 %, Mar 2, 12:00' });
+  expect(chart()).toHaveAccessibilityValue({ text: '20\u00a0%, Mar 2, 12:00' });
 });
 
 test('a link opens its metric on its moment, each time it is followed', async () => {

@@ -16,7 +16,7 @@ test('acceptance 3: in 10 s the Dashboard updates CPU, RAM and battery at least 
     if (second % 2 === 0) for (const channel in seen) seen[channel].add(spoken(channel));
   }
   expect(Object.values(seen).map(({ size }) => size)).toEqual([5, 5, 5]);
-  expect(spoken('cpu')).toBe('CPU, 40 %, normal');
+  expect(spoken('cpu')).toBe('CPU, 40\u00a0%, normal');
 });
 
 test('acceptance 4: cores whose clock cannot be read each say "not available"', async () => {
@@ -44,7 +44,7 @@ test('acceptance 8: 46 °C turns the tile red and takes 25 off the score', async
   expect(screen.getByLabelText('Health score, 100, Good')).toBeOnTheScreen();
   phone.battery.temperature = 460;
   await pass(2000);
-  expect(spoken('temperature')).toBe('Temperature, 46 °C, high');
+  expect(spoken('temperature')).toBe('Temperature, 46\u00a0°C, high');
   expect(tile('temperature')).toHaveStyle({ backgroundColor: lightColors.highGround });
   fireEvent.press(screen.getByLabelText('Health score, 75, Fair'));
   await pass();
@@ -69,7 +69,7 @@ describe.each(['fails', 'hangs'])('a probe that %s', (fault) => {
     expect(screen.getByTestId('health-card')).toHaveTextContent(/not answering/);
     phone[fault] = false;
     await pass(6000);
-    expect(spoken('cpu')).toBe('CPU, 20 %, normal');
+    expect(spoken('cpu')).toBe('CPU, 20\u00a0%, normal');
   });
 
   test('from the very start recovers too', async () => {
@@ -79,7 +79,7 @@ describe.each(['fails', 'hangs'])('a probe that %s', (fault) => {
     expect(spoken('ram')).toBe('RAM, stale');
     phone[fault] = false;
     await pass(6000);
-    expect(spoken('ram')).toBe('RAM, 40 %, normal');
+    expect(spoken('ram')).toBe('RAM, 40\u00a0%, normal');
   });
 });
 

@@ -26,7 +26,7 @@ test('a tick renders nothing when nothing changed, and only the value that did',
   jest.mocked(drawing.Drawing).mockClear();
   expect(await textsRenderedBy(() => {})).toEqual([]);
   expect(drawing.Drawing).not.toHaveBeenCalled();
-  expect(await textsRenderedBy(() => (phone.battery.level = 81))).toEqual(['81', ' %']);
+  expect(await textsRenderedBy(() => (phone.battery.level = 81))).toEqual(['81', '\u00a0%']);
 });
 
 test('a tick renders nothing on hidden screens, which catch up when they are shown', async () => {

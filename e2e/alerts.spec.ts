@@ -103,12 +103,15 @@ test('acceptance 7: RAM above a threshold of 50 for 60 s gives one event and one
   await saveThreshold(page, '50');
   await expect(page.getByTestId('unread-badge')).toHaveText('1');
   await choose(page, 'Recent');
-  await expect(page.getByTestId('alert-event')).toHaveText([/High RAM use.*60 %.*New.*Threshold 50 %/]);
+  await expect(page.getByTestId('alert-event')).toHaveText([/High RAM use.*60\u00a0%.*New.*Threshold 50\u00a0%/]);
   await expect(page.getByTestId('unread-badge')).toHaveCount(0);
 
   await expect(page.getByTestId('alert-event')).toHaveCount(2, { timeout: 90_000 });
   const [first, second] = await shown();
-  expect(first).toMatchObject({ title: 'High RAM use', body: 'RAM use reached 60 %. Your threshold is 50 %.' });
+  expect(first).toMatchObject({
+    title: 'High RAM use',
+    body: 'RAM use reached 60\u00a0%. Your threshold is 50\u00a0%.',
+  });
   expect(second!.tag).toBe(first!.tag);
   // A notification may show a tick or two after its reading.
   expect(((second!.tick - first!.tick) * STEP_S) / 60).toBeGreaterThan(29);
@@ -133,10 +136,10 @@ test('acceptance 11: after a switch to °F, 40 °C reads 104 °F everywhere', as
   await expectNoCelsius();
 
   await page.getByTestId('tab-alerts').click();
-  await expect(oldest).toHaveText(/104 °F.*Threshold 104 °F/);
+  await expect(oldest).toHaveText(/104\u00a0°F.*Threshold 104\u00a0°F/);
   await expect
     .poll(async () => (await shown()).at(-1)?.body)
-    .toBe('The battery reached 104 °F. Your threshold is 104 °F.');
+    .toBe('The battery reached 104\u00a0°F. Your threshold is 104\u00a0°F.');
 
   await page.evaluate(() => window.shown.at(-1)!.notification.dispatchEvent(new Event('click')));
   await expect(page).toHaveURL(/\/history\?metric=temperature&from=\d+&to=\d+/);

@@ -51,7 +51,7 @@ test('the mouse and the arrow keys read values off the graph', async ({ page, op
   await openApp(['--demo'], '/history');
   const chart = page.getByRole('slider', { name: /^CPU usage: from/ });
   await chart.hover();
-  await expect(tooltipOf(page)).toHaveText(/\d+ %.*\d:\d\d/);
+  await expect(tooltipOf(page)).toHaveText(/\d+\s%.*\d:\d\d/);
   await page.mouse.move(0, 0);
   await expect(tooltipOf(page)).toHaveCount(0);
 

@@ -11,12 +11,12 @@ test('acceptance 3: in 10 s the Dashboard updates CPU, RAM and battery at least 
   }));
   await page.clock.install();
   await replay(aCapture(changes));
-  await expect(page.getByTestId('tile-cpu')).toHaveAccessibleName(/\d %/);
+  await expect(page.getByTestId('tile-cpu')).toHaveAccessibleName(/\d\s%/);
   // The page's own clock counts the 10 s, so a slow machine changes nothing.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1500));
   const tiles = ['cpu', 'ram', 'battery'].map((channel) => page.getByTestId(`tile-${channel}`));
   for (let update = 0; update < 4; update++) {
-    await expect(tiles[0]).toHaveAccessibleName(/\d %/);
+    await expect(tiles[0]).toHaveAccessibleName(/\d\s%/);
     const before = await Promise.all(tiles.map((tile) => tile.getAttribute('aria-label')));
     await page.clock.runFor(2000);
     for (const [at, tile] of tiles.entries()) await expect(tile).not.toHaveAttribute('aria-label', before[at]);

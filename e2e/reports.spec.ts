@@ -4,7 +4,7 @@ import { expect, test } from './testing/fixtures';
 
 test('a day of the demo exports as CSV, with ISO times and units in the headers', async ({ page, openApp }) => {
   await openApp(['--demo'], '/history');
-  await expect(page.getByText(/Samples cover [1-9]\d+ %/)).toBeVisible();
+  await expect(page.getByText(/Samples cover [1-9]\d+\s%/)).toBeVisible();
   await page.getByTestId('tab-dashboard').click();
   await page.getByRole('button', { name: 'Reports' }).click();
   const downloading = page.waitForEvent('download');

@@ -9,12 +9,11 @@ function unitOf({ quantity }: RuleField, { tempUnit }: Locale) {
   return tempUnit === 'F' ? 'fahrenheit' : 'celsius';
 }
 
-export const unitSymbol = (field: RuleField, locale: Locale) =>
-  locale.t(`units.${unitOf(field, locale)}`, { value: '' }).trim();
+export const unitSymbol = (field: RuleField, locale: Locale) => locale.unitSymbol(unitOf(field, locale));
 
 /** Written as it may be typed. */
 function withUnit(field: RuleField, shown: number, locale: Locale) {
-  return locale.t(`units.${unitOf(field, locale)}`, { value: editableText(shown, locale) });
+  return locale.withUnit(unitOf(field, locale), editableText(shown, locale));
 }
 
 function formatStored(field: RuleField, value: number, locale: Locale) {

@@ -18,7 +18,7 @@ test('a shown percentage is in the same band as the value', () => {
     }),
     { seed: 1 },
   );
-  expect([89.5, 41.5, 9.99].map((value) => english.percent(value))).toEqual(['89 %', '42 %', '9 %']);
+  expect([89.5, 41.5, 9.99].map((value) => english.percent(value))).toEqual(['89\u00a0%', '42\u00a0%', '9\u00a0%']);
 });
 
 test.each([english, american])('a shown temperature in $tempUnit is in the same band as the value', (locale) => {
@@ -33,19 +33,19 @@ test.each([english, american])('a shown temperature in $tempUnit is in the same 
 
 test('temperatures, durations and sizes read as people write them', () => {
   expect([american.temperature(40), american.temperature(35.6), english.temperature(-0.01)]).toEqual([
-    '104 °F',
-    '96.1 °F',
-    '0 °C',
+    '104\u00a0°F',
+    '96.1\u00a0°F',
+    '0\u00a0°C',
   ]);
   expect([45_000, 59_700, 125 * MINUTE, 24 * HOUR, 76 * HOUR, 168 * HOUR].map(english.duration)).toEqual([
-    '45 s',
-    '1 min',
-    '2 h 5 min',
-    '24 h',
-    '3 d 4 h',
-    '7 d',
+    '45\u00a0s',
+    '1\u00a0min',
+    '2\u00a0h 5\u00a0min',
+    '24\u00a0h',
+    '3\u00a0d 4\u00a0h',
+    '7\u00a0d',
   ]);
-  expect([english.gigabytes(5.25e9), english.gigabytes(128e9)]).toEqual(['5.25 GB', '128.0 GB']);
+  expect([english.gigabytes(5.25e9), english.gigabytes(128e9)]).toEqual(['5.25\u00a0GB', '128.0\u00a0GB']);
 });
 
 test('numbers follow the language, and the region of a phone set to that language', () => {

@@ -25,6 +25,7 @@ export function createLocale({ language, tempUnit, phoneTags = [], uses24HourClo
     interpolation: { escapeValue: false },
   });
   const t = i18n.getFixedT(language);
+  const rtl = language === 'ar';
 
   const regionalTag = phoneTags.find((candidate) => languageOf(candidate) === language);
   const region = regionalTag?.match(/-([A-Z]{2}|\d{3})(-|$)/)?.[1];
@@ -35,8 +36,8 @@ export function createLocale({ language, tempUnit, phoneTags = [], uses24HourClo
     t,
     language,
     tempUnit,
-    rtl: language === 'ar',
-    ...createNumberFormats(t, tag, tempUnit),
+    rtl,
+    ...createNumberFormats(t, tag, tempUnit, rtl),
     ...createDateFormats(tag, uses24HourClock),
   };
 }

@@ -1,10 +1,13 @@
 import type { TFunction } from 'i18next';
 import { DAY, HOUR, MINUTE, SECOND } from '@/time';
+import { leftToRight } from './bidi';
 import { fromCelsius, type TempUnit } from './temperature';
 
 // Where a status changes. Rounding never lifts a value onto one, so that a number agrees with its colour.
 const PERCENT_EDGES = [10, 70, 90];
 const CELSIUS_EDGES = [40, 45];
+
+const NO_BREAK_SPACE = '\u00a0';
 
 function keepBelowEdges(value: number, digits: number, edges: number[]) {
   const step = 10 ** -digits;
@@ -12,7 +15,7 @@ function keepBelowEdges(value: number, digits: number, edges: number[]) {
   return edge === undefined ? value : edge - step;
 }
 
-export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUnit) {
+export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUnit, rtl: boolean) {
   const formats = new Map<number, Intl.NumberFormat>();
   const degreeEdges = CELSIUS_EDGES.map((edge) => fromCelsius(edge, tempUnit));
 
@@ -28,7 +31,9 @@ export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUni
   }
 
   type Unit = keyof (typeof import('./locales/en/common'))['units'];
-  const quantity = (unit: Unit, value: number, digits = 0) => t(`units.${unit}`, { value: number(value, digits) });
+  /** No line breaks between a number and its unit. */
+  const withUnit = (unit: Unit, value: string) => t(`units.${unit}`, { value }).replaceAll(' ', NO_BREAK_SPACE);
+  const quantity = (unit: Unit, value: number, digits = 0) => withUnit(unit, number(value, digits));
 
   /** The two largest units: "45 s", "12 min", "2 h 5 min", "3 d 4 h". */
   function duration(ms: number) {
@@ -44,6 +49,8 @@ export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUni
 
   return {
     number,
+    withUnit,
+    unitSymbol: (unit: Unit) => withUnit(unit, '').replace(NO_BREAK_SPACE, ''),
     quantity,
     duration,
     percent: (value: number, digits = 0) => quantity('percent', keepBelowEdges(value, digits, PERCENT_EDGES), digits),
@@ -57,6 +64,9 @@ export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUni
     fileSize: (bytes: number) =>
       bytes < 1e6 ? quantity('kilobytes', Math.ceil(bytes / 1e3)) : quantity('megabytes', bytes / 1e6, 1),
     /** Marks a formatted figure that rests on a guess. */
-    approximately: (text: string, approximate: boolean) => (approximate ? `≈${text}` : text),
+    approximately(text: string, approximate: boolean) {
+      if (!approximate) return text;
+      return rtl ? leftToRight(`≈${text}`) : `≈${text}`;
+    },
   };
 }

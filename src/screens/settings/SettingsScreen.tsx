@@ -18,7 +18,7 @@ const UNITS = [
 ] as const;
 
 export function SettingsScreen() {
-  const { t, quantity } = useLocale();
+  const { t, quantity, unitSymbol } = useLocale();
   const interval = useSetting('backgroundIntervalMin');
   const tempUnit = useSetting('tempUnit');
   const language = useSetting('language').value;
@@ -42,7 +42,7 @@ export function SettingsScreen() {
         <Text variant="label">{t('settings.tempUnit')}</Text>
         <Segmented
           label={t('settings.tempUnit')}
-          options={UNITS.map(({ value, unit }) => ({ value, label: t(`units.${unit}`, { value: '' }).trim() }))}
+          options={UNITS.map(({ value, unit }) => ({ value, label: unitSymbol(unit) }))}
           value={tempUnit.value}
           onChange={tempUnit.change}
         />
