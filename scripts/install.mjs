@@ -51,7 +51,9 @@ export function installSqlite() {
   const loads = () => run([process.execPath, '-e', "new (require('better-sqlite3'))(':memory:')"], { stdio: 'ignore' });
   if (loads()) return;
   say('Building SQLite for the tests. Where it has to be compiled, this takes about two minutes…');
-  run(['npm', 'rebuild', 'better-sqlite3', ...HERE], { env: { JOBS: 'max', ...process.env } });
+  // By name, since allowScripts keeps this script out of every install.
+  const folder = inProject('node_modules', 'better-sqlite3');
+  run(['npm', 'run', 'install', ...HERE], { cwd: folder, env: { JOBS: 'max', ...process.env } });
   if (!loads()) fail('better-sqlite3 could not be built. It needs Python 3, make and a C++ compiler.');
 }
 
