@@ -1,7 +1,9 @@
 // npm run check:android [-- WORD]: all that can be proved of the Android build without the Android SDK.
 import { join } from 'node:path';
 import { checkAutolinking, checkOfflinePatch, findLinks } from './autolinking';
-import { checkBundle } from './bundle';
+import { checkBundle, exportAndroidBundle } from './bundle';
+import { checkBuiltIns } from './hermes/builtIns';
+import { compareWithNode } from './hermes/compare';
 import { lintKotlin, testKotlin } from './kotlin';
 import { checkBackup, checkDirection, checkPermissions, checkRecordingService, prebuild } from './manifest';
 import { checkKilledRecording, checkRecordedLines } from './recording';
@@ -15,6 +17,7 @@ function shared<Result>(make: () => Promise<Result>) {
 
 const app = shared(prebuild);
 const links = shared(findLinks);
+const bundle = shared(exportAndroidBundle);
 
 async function lintWorkflow() {
   const bin = join(await tools('actionlint=1.7', 'shellcheck'), 'bin');
@@ -36,6 +39,8 @@ const CHECKS: Record<string, () => Promise<string | void>> = {
   'A killed Kotlin recording keeps its snapshots': checkKilledRecording,
   'The workflow passes actionlint': lintWorkflow,
   'The Hermes bundle exports, with nothing meant for a computer': checkBundle,
+  "The bundle uses no built-in that the phone's Hermes lacks": () => bundle().then(checkBuiltIns),
+  "A Hermes VM gives Node's results": compareWithNode,
 };
 
 async function main(word = '') {

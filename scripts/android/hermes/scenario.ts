@@ -1,0 +1,85 @@
+// Runs on Node and on Hermes, so it may import only what is pure.
+import { fieldOf, parseField } from '@/alerts/fields';
+import { replayAlerts } from '@/alerts/replay';
+import { ALERT_TYPES, DEFAULT_RULES } from '@/alerts/rules';
+import { describeAlert, describeRule } from '@/alerts/wording';
+import { meanLine, peakArea, svgPath } from '@/chart/paths';
+import { layOutPlot } from '@/chart/plot';
+import { thin } from '@/chart/series';
+import { cursorStops } from '@/chart/stops';
+import { clockTicks } from '@/chart/timeAxis';
+import { redactMessage } from '@/crash/redact';
+import { fileStamp, safeFileName } from '@/files/fileName';
+import { scoreHealth } from '@/health/score';
+import { METRICS } from '@/history/metrics';
+import { MinuteCollector } from '@/history/minute';
+import { LANGUAGE_CODES } from '@/i18n/languages';
+import { createLocale, type Locale } from '@/i18n/locale';
+import { parseCapture } from '@/readings/capture';
+import { Interpreter } from '@/readings/interpreter';
+import { surveyDevice } from '@/readings/survey';
+import { findThrottling } from '@/recordings/throttling';
+import { historyCsv } from '@/reports/historyCsv';
+import { DAY, HOUR, MINUTE, type Span } from '@/time';
+import type { Input } from './input';
+
+const TYPED = ['44,5', '٤٤٫٥', '４５℃', '111.2 °F', '1,000', '४०', 'hot', ''];
+
+async function interpret(text: string) {
+  const { build, files, readings: snapshots } = parseCapture(text);
+  const everyFile = { ...files, ...snapshots[0]?.files };
+  const survey = await surveyDevice({ getBuild: async () => build, readOnce: async () => everyFile });
+  const interpreter = new Interpreter(survey);
+  const readings = snapshots.map((snapshot) => ({ ...interpreter.read(snapshot), takenAt: snapshot.takenAt! }));
+  const minutes = new MinuteCollector('foreground');
+  return {
+    request: survey.request,
+    device: interpreter.device,
+    readings,
+    scores: readings.map((reading) => scoreHealth(reading).score),
+    minutes: readings.flatMap((reading) => minutes.add(reading) ?? []),
+    alerts: replayAlerts(readings),
+    throttling: findThrottling(readings),
+  };
+}
+
+function chart({ week }: Input, span: Span, locale: Locale) {
+  const measurements = week
+    .filter(({ takenAt }) => takenAt >= span.from)
+    .map(({ takenAt, batteryTempC, batteryPeakTempC }) => ({
+      at: takenAt,
+      value: batteryTempC,
+      peak: batteryPeakTempC,
+    }));
+  const series = [thin(measurements, { span, columns: 288, maxGapMs: 40 * MINUTE })];
+  const box = { x: 32, y: 8, width: 320, height: 180 };
+  const { traces, ticks, bands } = layOutPlot({ series, span, box, axis: METRICS.temperature.axis(locale) });
+  const paths = traces.flatMap((trace) => [svgPath(meanLine(trace, 'exact')), svgPath(peakArea(trace))]);
+  return { paths, ticks, bands, times: clockTicks(span, 8), stops: cursorStops(traces) };
+}
+
+function wording({ span }: Input, locale: Locale) {
+  return [
+    ALERT_TYPES.map((type) => describeRule(DEFAULT_RULES[type], locale)),
+    ALERT_TYPES.map((type) => describeAlert({ type, value: 44.96, threshold: 44 }, locale)),
+    [0, 59_600, 125 * MINUTE, 76 * HOUR].map(locale.duration),
+    [locale.percent(89.96), locale.temperature(-0.01), locale.gigabytes(127.5e9), locale.span(span)],
+  ];
+}
+
+/** What the app's pure code makes of the input, by area. */
+export async function runScenario(input: Input) {
+  const { week, span } = input;
+  const locales = LANGUAGE_CODES.map((language) =>
+    createLocale({ language, tempUnit: language === 'en' ? 'F' : 'C', uses24HourClock: language !== 'en' }),
+  );
+  return {
+    ...(await interpret(input.capture)),
+    charts: [HOUR, 3 * DAY, 7 * DAY].map((ms) => chart(input, { from: span.to - ms, to: span.to }, locales[0]!)),
+    wording: locales.map((locale) => wording(input, locale)),
+    typedNumbers: TYPED.map((text) => parseField(fieldOf('temp_high', 'threshold'), text, 'C')),
+    csv: historyCsv(week, span, 'F'),
+    fileName: safeFileName(`ゲーム: "1" ${fileStamp(span.to)}.pdf`),
+    crashMessage: redactMessage(`Cannot open '/data/user/0/a b.db' at 42.5 for {"name":"x"}`),
+  };
+}
