@@ -7,6 +7,9 @@ const OLDEST_NODE = '20.19';
 const UNFINISHED = inProject('.cache', 'install-unfinished');
 /** npm hands its own settings down to scripts, and "global" or "omit" would send this install astray. */
 const HERE = ['--global=false', '--location=project', '--include=dev', '--include=optional', '--dry-run=false'];
+// So would this one, which npm refuses inside a project and no flag overrides.
+delete process.env.npm_config_allow_scripts;
+
 const FONT_FAMILIES = ['Noto Sans Arabic', 'Noto Sans Devanagari', 'Noto Sans CJK JP'];
 const FONT_PACKAGES = ['fontconfig', 'fonts-noto-core', 'fonts-noto-cjk'];
 

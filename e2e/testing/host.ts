@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
+const BUILT_HOST = [process.execPath, join(__dirname, '../../dist/host.mjs')];
+
 export interface Host {
   url: string;
   port: number;
@@ -9,9 +11,8 @@ export interface Host {
 }
 
 /** Starts the built host, on a free port unless `args` names one. It rejects with what a failing host printed. */
-export function launchHost(args: string[], dataFolder: string): Promise<Host> {
-  const program = join(__dirname, '../../dist/host.mjs');
-  const child = spawn(process.execPath, [program, '--port', '0', '--data', dataFolder, ...args]);
+export function launchHost(args: string[], dataFolder: string, [program, ...start] = BUILT_HOST): Promise<Host> {
+  const child = spawn(program!, [...start, '--port', '0', '--data', dataFolder, ...args]);
   const closed = once(child, 'close');
   const stop = async (signal?: NodeJS.Signals) => {
     child.kill(signal);
