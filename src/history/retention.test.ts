@@ -122,3 +122,13 @@ test('however the clock is set within one boot, no sample goes before it is a we
     { seed: 7, numRuns: 15 },
   );
 });
+
+test.each([7, 'text', {}, { last: {}, formerClocks: [] }, { last: { takenAt: T }, formerClocks: [null] }])(
+  'a damaged note of the clock, %j, neither stops a purge nor widens it',
+  async (damaged) => {
+    const phone = await aPhoneWithAWeek();
+    await phone.store.setValue('retention', damaged);
+    phone.wait(DAY);
+    expect(await phone.purge()).toBe(6);
+  },
+);

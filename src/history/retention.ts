@@ -1,4 +1,3 @@
-import { type } from 'arktype';
 import type { Session } from '@/database/session';
 import { DAY, MINUTE } from '@/time';
 
@@ -8,13 +7,26 @@ const MAX_TIME_OFF_MS = 30 * DAY;
 const CLOCK_DRIFT_MS = MINUTE;
 const KEY = 'retention';
 
-const Moment = type({ takenAt: 'number', elapsedMs: 'number | null', bootCount: 'number | null' });
-export type Moment = typeof Moment.infer;
+export interface Moment {
+  takenAt: number;
+  elapsedMs: number | null;
+  bootCount: number | null;
+}
 
-/** A setting that the wall clock had `agoMs` ago, and what it would show now had nobody put it ahead. */
-const FormerClock = type({ now: 'number', agoMs: 'number' });
-const Watch = type({ last: Moment, formerClocks: FormerClock.array() });
-type Watch = typeof Watch.infer;
+interface Watch {
+  last: Moment;
+  /** Each a setting that the wall clock had `agoMs` ago, and what it would show now had nobody put it ahead. */
+  formerClocks: { now: number; agoMs: number }[];
+}
+
+/** Checked by hand: compiling a schema costs as much as twenty ticks, and every background run would pay it anew. */
+async function getWatch(session: Session): Promise<Watch | null> {
+  const { last, formerClocks }: Partial<Watch> = (await session.getValue(KEY)) ?? {};
+  if (!last || !Array.isArray(formerClocks)) return null;
+  const clocks = formerClocks.flatMap((clock) => [clock?.now, clock?.agoMs]);
+  const figures = [last.takenAt, last.elapsedMs ?? 0, last.bootCount ?? 0, ...clocks];
+  return figures.every(Number.isFinite) ? { last, formerClocks } : null;
+}
 
 function timePassed(last: Moment, moment: Moment): number {
   const uptimeMs = moment.elapsedMs ?? 0;
@@ -35,8 +47,8 @@ function watchClock({ last, formerClocks }: Watch, moment: Moment): Watch['forme
 /** Deletes the samples that are more than a week old by the wall clock, and by each setting it had in that week. */
 export async function purgeSamples(session: Session, { takenAt, elapsedMs, bootCount }: Moment): Promise<void> {
   const moment = { takenAt, elapsedMs, bootCount };
-  const watch = await session.getValue(KEY);
-  const formerClocks = Watch.allows(watch) ? watchClock(watch, moment) : [];
+  const watch = await getWatch(session);
+  const formerClocks = watch ? watchClock(watch, moment) : [];
   const now = Math.min(takenAt, ...formerClocks.map((clock) => clock.now));
   await session.execute('delete from samples where taken_at < ?', [now - RETENTION_MS]);
   await session.setValue(KEY, { last: moment, formerClocks } satisfies Watch);
@@ -44,6 +56,5 @@ export async function purgeSamples(session: Session, { takenAt, elapsedMs, bootC
 
 /** The wall time of the last purge, which comes with every start and every stored sample. */
 export async function getLastPurgeTime(session: Session): Promise<number | null> {
-  const watch = await session.getValue(KEY);
-  return Watch.allows(watch) ? watch.last.takenAt : null;
+  return (await getWatch(session))?.last.takenAt ?? null;
 }
