@@ -34,8 +34,7 @@ export const exportAndroidBundle = () =>
     };
   });
 
-export async function checkBundle() {
-  const { bytecodeBytes, sources, files } = await exportAndroidBundle();
+export function checkBundle({ bytecodeBytes, sources, files }: Awaited<ReturnType<typeof exportAndroidBundle>>) {
   assert(sources.includes('/modules/hardware/src/nativeModule.ts'), 'The bundle does not bind the hardware module.');
   const strays = [
     ...sources.filter((path) => NOT_FOR_THE_PHONE.some((pattern) => pattern.test(path))),

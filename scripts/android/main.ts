@@ -38,7 +38,7 @@ const CHECKS: Record<string, () => Promise<string | void>> = {
   "TypeScript accepts the Kotlin recording's lines": checkRecordedLines,
   'A killed Kotlin recording keeps its snapshots': checkKilledRecording,
   'The workflow passes actionlint': lintWorkflow,
-  'The Hermes bundle exports, with nothing meant for a computer': checkBundle,
+  'The Hermes bundle exports, with nothing meant for a computer': () => bundle().then(checkBundle),
   "The bundle uses no built-in that the phone's Hermes lacks": () => bundle().then(checkBuiltIns),
   "A Hermes VM gives Node's results": compareWithNode,
 };
