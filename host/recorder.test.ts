@@ -101,7 +101,7 @@ test('a page that joins late gets the latest snapshot, unless it has seen it', a
 });
 
 test('lines are read whole, by byte offset, and a torn last line is never given', () => {
-  files.write('one', 'é1\nlong second line\n3\ntor');
+  files.provide('one', 'é1\nlong second line\n3\ntor');
   expect(files.readLines('one', 0, 8)).toEqual({ lines: ['é1'], nextOffset: 4 });
   expect(files.readLines('one', 4, 5).lines[0]).toBe('long second line');
   expect(files.readLines('one', 21, 100)).toEqual({ lines: ['3'], nextOffset: 23 });
@@ -110,7 +110,7 @@ test('lines are read whole, by byte offset, and a torn last line is never given'
 
 test('a file that another host is still writing is not offered, but that of a dead one is', () => {
   for (const [id, pid] of Object.entries({ living: process.ppid, dead: 2 ** 30 })) {
-    files.write(id, '{}\n');
+    files.provide(id, '{}\n');
     appendFileSync(join(folder, `${id}.pid`), String(pid));
   }
   expect(files.list()).toEqual(['dead']);

@@ -15,6 +15,8 @@ function isAlive(pid: number): boolean {
 
 /** The folder where one source's recordings wait for the app. It is made when the first one is written. */
 export class RecordingFiles {
+  private readonly provided = new Set<string>();
+
   constructor(private readonly folder: string) {}
 
   /** Starts a file and marks it as this process's, so that a second host does not hand it over half written. */
@@ -31,9 +33,10 @@ export class RecordingFiles {
     fs.rmSync(this.claimPath(id), { force: true });
   }
 
-  write(id: string, text: string, flag = 'w'): void {
-    fs.mkdirSync(this.folder, { recursive: true, mode: 0o700 });
-    fs.writeFileSync(this.path(id), text, { flag });
+  /** A finished recording that is never deleted, so that every browser that opens the demo gets it. */
+  provide(id: string, text: string): void {
+    this.write(id, text, 'w');
+    this.provided.add(id);
   }
 
   list(): string[] {
@@ -61,6 +64,7 @@ export class RecordingFiles {
   }
 
   delete(id: string): void {
+    if (this.provided.has(id)) return;
     fs.rmSync(this.path(id), { force: true });
     this.release(id);
   }
@@ -69,6 +73,11 @@ export class RecordingFiles {
   freeBytes(): number {
     const { bavail, bsize } = fs.statfsSync(this.folder);
     return bavail * bsize;
+  }
+
+  private write(id: string, text: string, flag: string): void {
+    fs.mkdirSync(this.folder, { recursive: true, mode: 0o700 });
+    fs.writeFileSync(this.path(id), text, { flag });
   }
 
   private isWrittenElsewhere(id: string): boolean {

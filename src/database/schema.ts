@@ -1,6 +1,6 @@
-import { schemaMigrations, type SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { createTable, schemaMigrations, type SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Table } from './table';
-import { alertEvents, alertRules, reports, samples } from './tables';
+import { alertEvents, alertRules, recordedReadings, recordings, reports, samples } from './tables';
 
 export interface Schema {
   version: number;
@@ -10,7 +10,9 @@ export interface Schema {
 
 /** A new version needs its migration here, and its dump in testing/versions. */
 export const SCHEMA: Schema = {
-  version: 1,
-  tables: [samples, alertRules, alertEvents, reports],
-  migrations: schemaMigrations({ migrations: [] }),
+  version: 2,
+  tables: [samples, alertRules, alertEvents, reports, recordings, recordedReadings],
+  migrations: schemaMigrations({
+    migrations: [{ toVersion: 2, steps: [createTable(recordings.spec), createTable(recordedReadings.spec)] }],
+  }),
 };

@@ -72,3 +72,48 @@ export const reports = defineTable('reports', {
   sizeBytes: 'number',
   title: 'string?',
 });
+
+/** A recording's id is the name of the file that it came from. */
+export const recordings = defineTable('recordings', {
+  name: 'string',
+  startedAt: 'number',
+  intervalMs: 'number',
+  durationMs: 'number',
+  /** Null until the whole file is taken in. */
+  stopped: 'string?',
+  verdict: 'string',
+  throttledAfterMs: 'number?',
+  /** The `Device` as JSON. */
+  device: 'string',
+});
+
+/** Written and read in SQL: see src/recordings/storedRecordings.ts. */
+export const recordedReadings = defineTable(
+  'recorded_readings',
+  {
+    recordingId: 'string',
+    atMs: 'number',
+    measuredMs: 'number',
+    takenAt: 'number',
+    cpuPercent: 'number?',
+    cpuApproximate: 'boolean',
+    coreMHz: 'string',
+    ramPercent: 'number?',
+    batteryPercent: 'number?',
+    batteryTempC: 'number?',
+    chipTempC: 'number?',
+    thermalLevel: 'number?',
+    thermalHeadroom: 'number?',
+    powerW: 'number?',
+    plugged: 'boolean',
+    charging: 'boolean',
+    screenOn: 'boolean?',
+  },
+  {
+    // A recording's readings lie together and in order, with no index beside them.
+    unsafeSql: (sql) =>
+      sql
+        .replace('"id" primary key', '"id"')
+        .replace(/\);.*/s, ', primary key ("recording_id", "at_ms")) without rowid;'),
+  },
+);

@@ -3,6 +3,7 @@ import { BackgroundSchedule } from './backgroundSchedule';
 import type { ServiceClass } from './core';
 import { HistoryService } from './historyService';
 import { LiveStore } from './liveStore';
+import { RecordingService } from './recordingService';
 import type { Participant } from './sampler';
 
 /** The services that get every foreground reading, in this order. */
@@ -10,5 +11,6 @@ export const FOREGROUND_SERVICES: ServiceClass<Participant>[] = [
   LiveStore,
   HistoryService,
   AlertService,
+  RecordingService,
   BackgroundSchedule,
 ];

@@ -1,4 +1,4 @@
-import { THERMAL_LEVELS, type Reading } from '@/readings/types';
+import { THERMAL_LEVELS, type Reading, type ThermalStatus } from '@/readings/types';
 
 export interface Throttling {
   /** `cannot_tell` where the device gave no thermal status. Clock speeds are never taken as evidence. */
@@ -12,6 +12,8 @@ type Observed = Pick<Reading, 'thermalStatus' | 'awakeMs' | 'elapsedMs'>;
 /** From here on Android says that throttling can be felt. */
 const THROTTLED = new Set<string>(THERMAL_LEVELS.slice(THERMAL_LEVELS.indexOf('moderate')));
 
+export const isThrottled = (status: ThermalStatus) => THROTTLED.has(status);
+
 /** Follows readings, given in order, in constant time and space. */
 export class ThrottlingWatch {
   /** The same object until it changes. */
@@ -21,7 +23,7 @@ export class ThrottlingWatch {
   add(reading: Observed) {
     const first = (this.first ??= reading);
     if (this.result.verdict === 'reported' || reading.thermalStatus === 'unknown') return;
-    if (THROTTLED.has(reading.thermalStatus)) {
+    if (isThrottled(reading.thermalStatus)) {
       const afterMs =
         reading.elapsedMs === null || first.elapsedMs === null
           ? reading.awakeMs - first.awakeMs

@@ -4,6 +4,7 @@ import { Panel } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
 import { HealthCard } from '../health/HealthCard';
+import { RecorderPanel } from '../recordings/RecorderPanel';
 import { StorageTile, Tile } from './Tile';
 
 export function DashboardScreen() {
@@ -18,6 +19,7 @@ export function DashboardScreen() {
   return (
     <Screen tab title={t('tabs.dashboard')} actions={actions}>
       <HealthCard onPress={() => router.navigate('/health')} />
+      <RecorderPanel onOpenList={() => router.navigate('/recordings')} />
       <Panel>
         <Tile channel="cpu" />
         <Tile channel="ram" />

@@ -8,7 +8,7 @@ import { space } from '@/ui/tokens';
 import { useLocale } from '@/ui/useLocale';
 
 /** The lowest, the average and the highest of a range. */
-export function Figures({ metric, stats }: { metric: Metric; stats: Stats }) {
+export function Figures({ metric, stats }: { metric: Omit<Metric, 'sql'>; stats: Stats }) {
   const locale = useLocale();
   const axis = metric.axis(locale);
   return (

@@ -1,5 +1,6 @@
 export const recordings = {
   title: 'Recordings',
+  recording: 'Recording',
   record: 'Record',
   pitch: 'Does the phone throttle in a game or a call?',
   startTitle: 'Start a recording',

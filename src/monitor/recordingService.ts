@@ -1,0 +1,186 @@
+import type { RecorderEvent } from '@hardware/types';
+import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
+import { crashReporter } from '@/crash/reporter';
+import { interpreterOf, parseLine, readHeader, UnreadableRecording, type Header } from '@/recordings/file';
+import { Importer } from '@/recordings/importer';
+import { INTERVAL_MS, MIN_FREE_BYTES, tidyName } from '@/recordings/limits';
+import { deleteRecording, isImported } from '@/recordings/storedRecordings';
+import { describeReading } from '@/recordings/wording';
+import { AlertService } from './alertService';
+import type { Core } from './core';
+import type { Participant } from './sampler';
+
+/** Starts, follows and imports recordings. It uses no timer, since Android stops those while another app is in front. */
+export class RecordingService implements Participant {
+  running: { id: string; header: Header } | null = null;
+  /** When the running recording was last heard of. */
+  heardAt = 0;
+  /** `failed` when a file could not be taken in. It is kept, and tried again at the next `sync`. */
+  state: 'importing' | 'idle' | 'failed' = 'importing';
+  /** The ids of files that no retry will open. */
+  unreadable: string[] = [];
+
+  private queue: Promise<unknown> = Promise.resolve();
+  /** The running recording's, so that each `sync` reads only what is new. */
+  private importer?: Importer;
+  private follower?: { id: string; onLine(line: string): Promise<void> };
+  private readonly recorder;
+
+  constructor(private readonly core: Core) {
+    makeObservable(this, {
+      running: observableRef,
+      heardAt: observable,
+      state: observable,
+      unreadable: observableRef,
+    });
+    this.recorder = core.hardware.recorder;
+    this.recorder.subscribe((event) => this.onEvent(event));
+    if (!core.settings.onboardingDone) {
+      when(
+        () => core.settings.onboardingDone,
+        () => void this.sync(),
+      );
+    }
+  }
+
+  onResume() {
+    void this.sync();
+  }
+
+  /** A blank name is made from the time. */
+  async start(typedName: string, limitMs: number): Promise<void> {
+    const { sensor, clock, locale } = this.core;
+    const { t } = locale;
+    const { build, files, request } = await sensor.getSurvey();
+    const startedAt = clock.now();
+    const id = `${startedAt}-${Math.floor(Math.random() * 1e6)}`;
+    const name = tidyName(typedName) || t('recordings.defaultName', { time: locale.dateTime(startedAt) });
+    const timing = { limitMs, intervalMs: INTERVAL_MS };
+    const header: Header = { format: 1, name, startedAt, ...timing, build, files, calibration: sensor.calibration };
+    const notification = {
+      channelName: t('recordings.title'),
+      title: t('recordings.running'),
+      text: t('live.measuring'),
+      stopLabel: t('recordings.stop'),
+    };
+    const order = { id, header: JSON.stringify(header), request, ...timing, minFreeBytes: MIN_FREE_BYTES };
+    try {
+      await this.inTurn(async () => {
+        // The first snapshot can be announced before the call returns.
+        this.follow(id, header);
+        await this.recorder.start({ ...order, notification });
+        runInAction(() => Object.assign(this, { running: { id, header }, heardAt: startedAt }));
+      });
+    } finally {
+      // If it was refused, another tab may have started one.
+      void this.sync();
+    }
+  }
+
+  /** Resolves once the recording is imported, or has failed to be. */
+  async stop(): Promise<void> {
+    await this.recorder.stop();
+    await this.sync();
+  }
+
+  /** Learns whether a recording runs, and takes in whatever the files hold. Never rejects. */
+  sync(): Promise<void> {
+    return this.inTurn(async () => {
+      const state = await this.importFiles().catch(() => 'failed' as const);
+      runInAction(() => (this.state = state));
+    });
+  }
+
+  delete(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      const fileExists = (await this.recorder.listFiles()).includes(id);
+      await deleteRecording(this.core.store, id, fileExists);
+    });
+  }
+
+  async deleteUnreadable(): Promise<void> {
+    for (const id of this.unreadable) await this.recorder.deleteFile(id);
+    await this.sync();
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const done = this.queue.then(work);
+    this.queue = done.catch(() => {});
+    return done;
+  }
+
+  private onEvent(event: RecorderEvent) {
+    if ('stopped' in event) return void this.sync();
+    // A snapshot that comes before its recording is followed is in the file, and its alerts are listed from there.
+    if (event.id !== this.follower?.id) return;
+    runInAction(() => (this.heardAt = this.core.clock.now()));
+    this.follower.onLine(event.line).catch((error: unknown) => crashReporter.capture(error));
+  }
+
+  private follow(id: string, header: Header) {
+    const { core, recorder } = this;
+    const interpreter = interpreterOf(header);
+    const checkAlerts = core.service(AlertService).followRecording();
+    let shown: string | undefined;
+    async function onLine(line: string) {
+      const snapshot = parseLine(line);
+      if (!snapshot || 'stopped' in snapshot) return;
+      const reading = interpreter.read(snapshot);
+      const text = describeReading(reading, core.clock.now(), core.locale);
+      await Promise.all([checkAlerts(reading), text !== shown && recorder.setNotificationText((shown = text))]);
+    }
+    this.follower = { id, onLine };
+  }
+
+  /** Follows the recording that an earlier page or JavaScript runtime started, or none. */
+  private async adopt(id: string | null) {
+    const header = id === null ? null : await readHeader(this.recorder, id);
+    const running = id !== null && header ? { id, header } : null;
+    if (running) this.follow(running.id, running.header);
+    else this.follower = undefined;
+    runInAction(() => Object.assign(this, { running, heardAt: this.core.clock.now(), state: 'importing' }));
+  }
+
+  private async importFiles(): Promise<'idle' | 'failed'> {
+    const { recorder, core } = this;
+    // In this order, so that a file that still grows is never taken for a finished one.
+    const ids = await recorder.listFiles();
+    const runningId = await recorder.getRunningId();
+    if (runningId !== (this.follower?.id ?? null)) await this.adopt(runningId);
+    if (!core.settings.onboardingDone) return core.store.problem ? 'failed' : 'idle';
+
+    const unreadable: string[] = [];
+    let failed = false;
+    for (const id of ids) {
+      await this.importFile(id, id === runningId).catch((error: unknown) => {
+        if (error instanceof UnreadableRecording) unreadable.push(id);
+        else failed = true;
+      });
+    }
+    runInAction(() => (this.unreadable = unreadable));
+    return failed ? 'failed' : 'idle';
+  }
+
+  private async importFile(id: string, isRunning: boolean) {
+    const importer = this.importer?.id === id ? this.importer : await this.openImporter(id);
+    // One that fails has read lines that it did not store, so it must not be used again.
+    if (importer === this.importer) this.importer = undefined;
+    if (isRunning) {
+      await importer?.catchUp();
+      this.importer = importer;
+    } else {
+      if (importer) runInAction(() => (this.state = 'importing'));
+      await importer?.finish();
+      await this.recorder.deleteFile(id);
+    }
+  }
+
+  /** Undefined when the file has nothing to add. */
+  private async openImporter(id: string) {
+    const { recorder, core } = this;
+    const { store } = core;
+    const header = await readHeader(recorder, id);
+    if (!header || (await isImported(store, id, header.startedAt))) return undefined;
+    return new Importer(id, header, { store, recorder, onReading: core.service(AlertService).followImport() });
+  }
+}

@@ -1,0 +1,133 @@
+import type { Recorder, StopReason } from '@hardware/types';
+import type { Store } from '@/database/store';
+import { MinuteCollector } from '@/history/minute';
+import type { Sample } from '@/history/sample';
+import { insertSamples } from '@/history/samples';
+import type { Interpreter } from '@/readings/interpreter';
+import { THERMAL_LEVELS, type Reading } from '@/readings/types';
+import { interpreterOf, parseLine, type Header } from './file';
+import { maxGapMs } from './limits';
+import { saveRecording } from './storedRecordings';
+import { ThrottlingWatch } from './throttling';
+import type { RecordedReading } from './types';
+
+/** What is in memory at once, and what the screens may have to wait for: about a hundred snapshots. */
+const CHUNK_BYTES = 500_000;
+
+export interface ImportTools {
+  store: Store;
+  recorder: Pick<Recorder, 'readLines'>;
+  /** Gets each reading in order, outside any write. */
+  onReading(reading: Reading): Promise<void>;
+}
+
+const clockOf = ({ elapsedMs, awakeMs }: Reading) => elapsedMs ?? awakeMs;
+
+/**
+ * Takes one file into the database and into history, a chunk at a time. Every step can be repeated without adding
+ * anything, so after a failure or a kill a new importer simply starts over.
+ */
+export class Importer {
+  private offset = 0;
+  private stopped: StopReason | null = null;
+  private first?: Reading;
+  private previous?: { atMs: number; awakeMs: number };
+  private readonly interpreter: Interpreter;
+  private readonly minutes = new MinuteCollector('recording');
+  private readonly throttling = new ThrottlingWatch();
+
+  constructor(
+    readonly id: string,
+    private readonly header: Header,
+    private readonly tools: ImportTools,
+  ) {
+    this.interpreter = interpreterOf(header);
+  }
+
+  /** Takes in what was written since the last call. */
+  async catchUp(): Promise<void> {
+    for (;;) {
+      const { lines, nextOffset } = await this.tools.recorder.readLines(this.id, this.offset, CHUNK_BYTES);
+      if (lines.length === 0) return;
+      await this.take(lines);
+      this.offset = nextOffset;
+    }
+  }
+
+  /** For a file that grows no more. */
+  async finish(): Promise<void> {
+    await this.catchUp();
+    await this.save([], [this.minutes.flush()], this.stopped ?? 'error');
+  }
+
+  private async take(lines: string[]) {
+    const kept: RecordedReading[] = [];
+    const minutes: (Sample | null)[] = [];
+    for (const line of lines) {
+      const entry = parseLine(line);
+      if (!entry) continue;
+      if ('stopped' in entry) {
+        this.stopped = entry.stopped;
+        continue;
+      }
+      const reading = this.interpreter.read(entry);
+      const recorded = this.place(reading);
+      if (!recorded) continue;
+      kept.push(recorded);
+      minutes.push(this.minutes.add({ ...reading, takenAt: recorded.takenAt }));
+      this.throttling.add(reading);
+      await this.tools.onReading(reading);
+    }
+    await this.save(kept, minutes, null);
+  }
+
+  /** Null if it does not come after the reading before. */
+  private place(reading: Reading): RecordedReading | null {
+    const { previous, header } = this;
+    const { awakeMs, thermalStatus, batteryStatus } = reading;
+    const atMs = Math.round(clockOf(reading) - clockOf((this.first ??= reading)));
+    if (previous && atMs <= previous.atMs) return null;
+    this.previous = { atMs, awakeMs };
+    const joined = previous && atMs - previous.atMs <= maxGapMs(header);
+    const charging = batteryStatus === 'charging';
+    return {
+      atMs,
+      measuredMs: joined ? Math.max(0, Math.min(atMs - previous.atMs, Math.round(awakeMs - previous.awakeMs))) : 0,
+      takenAt: reading.takenAt ?? header.startedAt + atMs,
+      cpuPercent: reading.cpuPercent,
+      cpuApproximate: reading.cpuApproximate,
+      coreMHz: reading.cores.map(({ mhz }) => mhz),
+      ramPercent: reading.ramPercent,
+      batteryPercent: reading.batteryPercent,
+      batteryTempC: reading.batteryTempC,
+      chipTempC: reading.chipTempC,
+      thermalLevel: thermalStatus === 'unknown' ? null : THERMAL_LEVELS.indexOf(thermalStatus),
+      thermalHeadroom: reading.thermalHeadroom,
+      powerW: reading.powerW,
+      plugged: charging || (reading.plug ?? 'none') !== 'none',
+      charging,
+      screenOn: reading.screenOn,
+    };
+  }
+
+  private save(readings: RecordedReading[], minutes: (Sample | null)[], stopped: StopReason | null) {
+    const { name, startedAt, intervalMs } = this.header;
+    const { verdict, afterMs } = this.throttling.result;
+    const recording = {
+      id: this.id,
+      name,
+      startedAt,
+      intervalMs,
+      durationMs: this.previous?.atMs ?? 0,
+      stopped,
+      verdict,
+      throttledAfterMs: afterMs,
+      device: this.interpreter.device,
+    };
+    const samples = minutes.filter((minute) => minute !== null);
+    return this.tools.store.write('import a recording', async (session) => {
+      await saveRecording(session, recording, readings);
+      await insertSamples(session, samples);
+    });
+  }
+}

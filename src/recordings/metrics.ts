@@ -1,0 +1,44 @@
+import { clockMetrics, METRICS, type Metric } from '@/history/metrics';
+import type { Device } from '@/readings/types';
+import type { RecordedReading } from './types';
+
+export interface RecordedMetric extends Omit<Metric, 'sql'> {
+  read(reading: RecordedReading): number | null;
+}
+
+export function meanOf(values: (number | null | undefined)[]): number | null {
+  const known = values.filter((value) => value != null);
+  const [first] = known;
+  // Summed as differences from the first, so that a steady value stays exact and cannot slip over a band's edge.
+  return first === undefined ? null : first + known.reduce((sum, value) => sum + (value - first), 0) / known.length;
+}
+
+/** Out of the battery, so that a harder game draws a higher line. */
+export const powerDraw: RecordedMetric = {
+  id: 'power',
+  channel: 'battery',
+  title: ({ t }) => t('recordings.powerDraw'),
+  format: (watts, locale) => locale.quantity('watts', watts, 1),
+  axis: (locale) => ({ ...METRICS.current.axis(locale), minSpan: 1 }),
+  read: ({ powerW }) => (powerW === null ? null : 0 - powerW),
+};
+
+/** In the order of their graphs. */
+export const recordedMetrics = (device: Device): RecordedMetric[] => [
+  { ...METRICS.cpu, read: (reading) => reading.cpuPercent },
+  ...clockMetrics(device).map((metric, index): RecordedMetric => {
+    const places = device.clusters[index]!.cores.map((core) => device.cores.indexOf(core));
+    return { ...metric, read: ({ coreMHz }) => meanOf(places.map((place) => coreMHz[place])) };
+  }),
+  { ...METRICS.temperature, read: (reading) => reading.batteryTempC },
+  {
+    ...METRICS.temperature,
+    id: 'chip',
+    title: ({ t }) => t('metric.chipTemperature'),
+    // The bands are the battery's. A chip runs far hotter in normal use.
+    axis: (locale) => ({ ...METRICS.temperature.axis(locale), bands: [] }),
+    read: (reading) => reading.chipTempC,
+  },
+  { ...METRICS.thermal, read: (reading) => reading.thermalLevel },
+  powerDraw,
+];

@@ -1,0 +1,105 @@
+import type { Session } from '@/database/session';
+import type { Store } from '@/database/store';
+import { columnNameOf } from '@/database/table';
+import type { RecordedReading, Recording } from './types';
+
+const RECORDING_FIELDS = [
+  'startedAt',
+  'intervalMs',
+  'durationMs',
+  'stopped',
+  'verdict',
+  'throttledAfterMs',
+  'device',
+] as const satisfies (keyof Recording)[];
+
+const READING_FIELDS = [
+  'atMs',
+  'measuredMs',
+  'takenAt',
+  'cpuPercent',
+  'cpuApproximate',
+  'coreMHz',
+  'ramPercent',
+  'batteryPercent',
+  'batteryTempC',
+  'chipTempC',
+  'thermalLevel',
+  'thermalHeadroom',
+  'powerW',
+  'plugged',
+  'charging',
+  'screenOn',
+] as const satisfies (keyof RecordedReading)[];
+
+const columnsOf = (fields: readonly string[]) => fields.map(columnNameOf).join();
+const aliased = (fields: readonly string[]) => fields.map((field) => `${columnNameOf(field)} as ${field}`).join();
+/** The fields of a JSON object named `value`. Rows cross to SQLite's thread as one text, not value by value. */
+const unpacked = (fields: readonly string[]) => fields.map((field) => `value ->> '${field}'`).join();
+
+/** Newest first. */
+export async function getRecordings(store: Store): Promise<Recording[]> {
+  const rows = await store.query<Omit<Recording, 'device'> & { device: string }>(
+    `select id, name, ${aliased(RECORDING_FIELDS)} from recordings where _status != 'deleted' order by started_at desc`,
+  );
+  return rows.map((row) => ({ ...row, device: JSON.parse(row.device) }));
+}
+
+export async function getReadings(store: Store, id: string): Promise<RecordedReading[]> {
+  const rows = await store.query<Omit<RecordedReading, 'coreMHz'> & { coreMHz: string }>(
+    `select ${aliased(READING_FIELDS)} from recorded_readings where recording_id = ? order by at_ms`,
+    [id],
+  );
+  // SQLite gives a flag back as 0 or 1.
+  return rows.map((row) =>
+    Object.assign(row, {
+      coreMHz: JSON.parse(row.coreMHz),
+      cpuApproximate: Boolean(row.cpuApproximate),
+      plugged: Boolean(row.plugged),
+      charging: Boolean(row.charging),
+      screenOn: row.screenOn === null ? null : Boolean(row.screenOn),
+    }),
+  );
+}
+
+/** Adds readings, and brings the recording's figures up to date. A name that the owner gave it meanwhile stays. */
+export async function saveRecording(session: Session, recording: Recording, readings: RecordedReading[]) {
+  const { id, name } = recording;
+  await session.execute(
+    `insert or replace into recordings (id, _status, name, ${columnsOf(RECORDING_FIELDS)})
+     select ?, 'created', ifnull((select name from recordings where id = ?), ?), ${unpacked(RECORDING_FIELDS)}
+     from (select ? as value)`,
+    [id, id, name, JSON.stringify(recording)],
+  );
+  await session.execute(
+    `insert or replace into recorded_readings (recording_id, ${columnsOf(READING_FIELDS)})
+     select ?, ${unpacked(READING_FIELDS)} from json_each(?)`,
+    [id, JSON.stringify(readings)],
+  );
+}
+
+/** Whether that very file was taken in to its end. An older recording with its id, as in the demo, makes way. */
+export async function isImported(store: Store, id: string, startedAt: number): Promise<boolean> {
+  const [row] = await store.query<{ startedAt: number; done: number }>(
+    "select started_at as startedAt, stopped is not null or _status = 'deleted' as done from recordings where id = ?",
+    [id],
+  );
+  if (row?.startedAt === startedAt) return row.done === 1;
+  if (row) await deleteRecording(store, id, false);
+  return false;
+}
+
+export async function renameRecording(store: Store, id: string, name: string): Promise<void> {
+  await store.write('rename a recording', (session) =>
+    session.execute('update recordings set name = ? where id = ?', [name, id]),
+  );
+}
+
+/** While its file still exists, a nameless row stays behind, so that it is not imported again. */
+export async function deleteRecording(store: Store, id: string, fileExists: boolean): Promise<void> {
+  const removal = fileExists ? "update recordings set _status = 'deleted', name = ''" : 'delete from recordings';
+  await store.write('delete a recording', async (session) => {
+    await session.execute('delete from recorded_readings where recording_id = ?', [id]);
+    await session.execute(`${removal} where id = ?`, [id]);
+  });
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RecordingService } from '@/monitor/recordingService';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Panel } from '@/ui/Panel';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { useLocale } from '@/ui/useLocale';
+import { useService } from '../useCore';
+import { useTask } from '../useTask';
+import { useWatched } from '../useWatched';
+import { StartDialog } from './StartDialog';
+
+export const openRecording = (id: string) => router.navigate(`/recordings/${id}`);
+
+/** Starts and stops a recording. With `onOpenList`, its words lead to the list. */
+export function RecorderPanel({ onOpenList }: { onOpenList?(): void }) {
+  const { t, duration } = useLocale();
+  const service = useService(RecordingService);
+  const [asking, setAsking] = useState(false);
+  const { id, detail } = useWatched(() => {
+    const { running } = service;
+    if (!running) return { id: null, detail: t('recordings.pitch') };
+    const { startedAt, limitMs } = running.header;
+    const elapsed = duration(Math.max(0, Math.min(limitMs, service.heardAt - startedAt)));
+    return { id: running.id, detail: t('recordings.progress', { elapsed, limit: duration(limitMs) }) };
+  });
+  const [stopping, stop] = useTask(async () => {
+    await service.stop();
+    openRecording(id!);
+  });
+
+  const words = (
+    <>
+      <View style={styles.title}>
+        {id !== null && <Icon filled name="record" size={18} />}
+        <Text variant="label" style={styles.shrink}>
+          {t(id !== null ? 'recordings.running' : onOpenList ? 'recordings.title' : 'recordings.startTitle')}
+        </Text>
+        {onOpenList && <Icon name="caret-right" size={14} color="muted" />}
+      </View>
+      <Text variant="caption" color="muted">
+        {detail}
+      </Text>
+    </>
+  );
+  return (
+    <>
+      <Panel testID="recorder">
+        <View style={styles.row}>
+          {onOpenList ? (
+            <Touch testID="open-recordings" style={styles.words} onPress={onOpenList}>
+              {words}
+            </Touch>
+          ) : (
+            <View style={styles.words}>{words}</View>
+          )}
+          <Button
+            style={styles.button}
+            kind={id === null && onOpenList ? 'secondary' : 'primary'}
+            busy={stopping === 'busy'}
+            {...(id === null
+              ? { icon: 'record', label: t('recordings.record'), onPress: () => setAsking(true) }
+              : { icon: 'stop', label: t('recordings.stop'), onPress: stop })}
+          />
+        </View>
+      </Panel>
+      {stopping === 'failed' && id !== null && <Banner kind="error" text={t('recordings.failed')} />}
+      {asking && <StartDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, justifyContent: 'center', paddingStart: space.l, paddingEnd: space.s, paddingVertical: space.m },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrink: { flexShrink: 1 },
+  button: { maxWidth: '50%', marginEnd: space.m, marginVertical: space.m },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import type { Recording } from '@/recordings/types';
+import { describeRecording } from '@/recordings/wording';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { useLocale } from '@/ui/useLocale';
+import { Verdict } from './Verdict';
+
+interface RecordingRowProps {
+  recording: Recording;
+  onPress(): void;
+}
+
+export function RecordingRow({ recording, onPress }: RecordingRowProps) {
+  return (
+    <Touch testID="recording" style={styles.row} onPress={onPress}>
+      <View style={styles.words}>
+        <Text variant="label">{recording.name}</Text>
+        <Text variant="caption" color="muted">
+          {describeRecording(recording, useLocale())}
+        </Text>
+        <Verdict recording={recording} />
+      </View>
+      <Icon name="caret-right" size={16} color="muted" />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  words: { flex: 1, gap: 2 },
+});

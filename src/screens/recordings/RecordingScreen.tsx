@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { batteryFacts, describeRecording, describeVerdict } from '@/recordings/wording';
+import { Banner } from '@/ui/Banner';
+import { EmptyState } from '@/ui/EmptyState';
+import { Panel } from '@/ui/Panel';
+import { FactRow } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { useLocale } from '@/ui/useLocale';
+import { EditRecording } from './EditRecording';
+import { Levels } from './Levels';
+import { LoadState } from './LoadState';
+import { RecorderPanel } from './RecorderPanel';
+import { RecordingActions } from './RecordingActions';
+import { RecordingCharts } from './RecordingCharts';
+import { useRecordings } from './useRecordings';
+import { Verdict } from './Verdict';
+
+export function RecordingScreen() {
+  const locale = useLocale();
+  const { t } = locale;
+  const colors = useColors();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const loaded = useRecordings(id);
+  const { analyses, recordings } = loaded;
+  const [analysis] = analyses;
+  if (!analysis) {
+    return (
+      <Screen title={t('recordings.recording')}>
+        <LoadState {...loaded}>
+          <EmptyState icon="prohibit" title={t('recordings.missing')} />
+        </LoadState>
+      </Screen>
+    );
+  }
+
+  const { recording } = analysis;
+  const { reason, ending } = describeVerdict(recording, locale);
+  const backgroundColor = colors[recording.verdict === 'reported' ? 'elevatedGround' : 'panel'];
+  return (
+    <Screen title={t('recordings.recording')} actions={<EditRecording recording={recording} />}>
+      {recording.stopped === null && <RecorderPanel />}
+      <View style={{ paddingHorizontal: space.xs }}>
+        <Heading>{recording.name}</Heading>
+        <Text color="muted">{describeRecording(recording, locale)}</Text>
+      </View>
+      <Panel padded style={{ backgroundColor, gap: space.xs }}>
+        <Verdict large recording={recording} />
+        <Text>{reason}</Text>
+      </Panel>
+      {ending && <Banner kind={recording.stopped === 'limit' ? 'info' : 'warning'} text={ending} />}
+      <Panel>
+        {batteryFacts(analyses, locale).map(({ label, values: [value = null] }) => (
+          <FactRow key={label} label={label} value={value} />
+        ))}
+      </Panel>
+      <RecordingActions recording={recording} other={recordings.find((one) => one.id !== id)} />
+      <Levels analysis={analysis} />
+      <RecordingCharts analyses={analyses} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { notifier } from '@/alerts/notifier';
+import { RecordingService } from '@/monitor/recordingService';
+import { INTERVAL_MS, LIMITS_MS, MAX_NAME_LENGTH } from '@/recordings/limits';
+import { HOUR } from '@/time';
+import { Field } from '@/ui/Field';
+import { Segmented } from '@/ui/Segmented';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { useLocale } from '@/ui/useLocale';
+import { useCore, useService } from '../useCore';
+import { TaskDialog } from './TaskDialog';
+
+export function StartDialog({ onClose }: { onClose(): void }) {
+  const { t, duration, dateTime } = useLocale();
+  const { clock } = useCore();
+  const service = useService(RecordingService);
+  const [name, setName] = useState<string>(() => t('recordings.defaultName', { time: dateTime(clock.now()) }));
+  const [limitMs, setLimitMs] = useState(HOUR);
+  const [notifies, setNotifies] = useState(true);
+  useEffect(() => void notifier.isAllowed().then(setNotifies, () => {}), []);
+
+  return (
+    <TaskDialog
+      title={t('recordings.startTitle')}
+      message={t('recordings.startHint', { interval: duration(INTERVAL_MS) })}
+      label={t('recordings.start')}
+      task={() => service.start(name, limitMs).then(onClose)}
+      onCancel={onClose}
+    >
+      <Field
+        selectTextOnFocus
+        label={t('recordings.name')}
+        value={name}
+        maxLength={MAX_NAME_LENGTH}
+        onChangeText={setName}
+      />
+      <View style={{ gap: space.xs }}>
+        <Text variant="label">{t('recordings.limit')}</Text>
+        <Segmented<number>
+          label={t('recordings.limit')}
+          options={LIMITS_MS.map((value) => ({ value, label: duration(value) }))}
+          value={limitMs}
+          onChange={setLimitMs}
+        />
+      </View>
+      {!notifies && (
+        <Text variant="caption" color="muted">
+          {t('recordings.notificationsOff')}
+        </Text>
+      )}
+    </TaskDialog>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ComponentProps } from 'react';
+import { Banner } from '@/ui/Banner';
+import { Dialog } from '@/ui/Dialog';
+import { useLocale } from '@/ui/useLocale';
+import { useTask } from '../useTask';
+
+type TaskDialogProps = Omit<ComponentProps<typeof Dialog>, 'confirm'> & {
+  label: string;
+  danger?: boolean;
+  task(): Promise<unknown>;
+};
+
+/** A dialog whose button starts a task. If that fails, it says so and stays open. */
+export function TaskDialog({ label, danger, task, children, ...dialog }: TaskDialogProps) {
+  const { t } = useLocale();
+  const [state, onPress] = useTask(task);
+  return (
+    <Dialog {...dialog} confirm={{ label, danger, onPress, busy: state === 'busy' }}>
+      {children}
+      {state === 'failed' && <Banner kind="error" text={t('recordings.failed')} />}
+    </Dialog>
+  );
+}
