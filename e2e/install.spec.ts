@@ -16,8 +16,8 @@ const run = async (cwd: string, program: string, ...args: string[]) =>
   (await promisify(execFile)(program, args, { cwd })).stdout;
 
 /** Installs globally, outside the checkout, and returns the command's path. */
-async function install(what: string) {
-  await run(folder, 'npm', 'install', '--global', '--prefix', join(folder, 'global'), what);
+async function install(...what: string[]) {
+  await run(folder, 'npm', 'install', '--global', '--prefix', join(folder, 'global'), ...what);
   return join(folder, 'global/bin', NAME);
 }
 
@@ -27,7 +27,7 @@ test.afterEach(() => fs.rmSync(folder, { recursive: true, force: true }));
 
 test('the packed command shows this computer and the demo, and installs nothing else', async ({ page }) => {
   await run(ROOT, 'npm', 'pack', '--pack-destination', folder);
-  const command = await install(join(folder, fs.readdirSync(folder)[0]!));
+  const command = await install('--ignore-scripts', join(folder, fs.readdirSync(folder)[0]!));
   const installed = fs.readdirSync(join(folder, 'global/lib/node_modules', NAME));
   expect(installed.sort()).toEqual(['LICENSE', 'README.md', 'dist', 'package.json']);
 
