@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { transformAsync } from '@babel/core';
 import { build } from 'esbuild';
 import { inScratchFolder, run } from '../run';
@@ -17,6 +17,7 @@ async function bundle() {
     bundle: true,
     write: false,
     mainFields: ['react-native', 'browser', 'module', 'main'],
+    external: ['better-sqlite3'],
     target: 'es2022',
     logLevel: 'silent',
   });
@@ -47,8 +48,9 @@ function evaluate(program: string, flags: string[], globals: Record<string, unkn
     const heading = Object.entries(globals).map(
       ([name, value]) => `var ${name} = ${value ? `JSON.parse(${JSON.stringify(JSON.stringify(value))})` : value};\n`,
     );
+    const env = { TZ: TIME_ZONE, NODE_PATH: resolve('node_modules') };
     writeFileSync(file, heading.join('') + code);
-    const { results, answers, error } = JSON.parse(await run(program, [...flags, file], { env: { TZ: TIME_ZONE } }));
+    const { results, answers, error } = JSON.parse(await run(program, [...flags, file], { env }));
     assert(!error, `On ${program}: ${error}`);
     return { results: results as Record<string, unknown>, answers };
   });

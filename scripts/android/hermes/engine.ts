@@ -1,24 +1,15 @@
 // Gives Node and the old Hermes the same surface as a phone, before any other module loads.
-
-/** Set on Hermes only. */
-declare const NODE_ANSWERS: Record<string, string> | undefined;
-
-/** This VM has no Intl, which on a phone is Android's. So Node notes its answers, and Hermes is given them. */
-export const answers = NODE_ANSWERS ?? {};
+import { ask } from './ask';
 
 type Format = new (tag: string, options: object) => { format(value: number): string };
 const nodeIntl: Record<'NumberFormat' | 'DateTimeFormat', Format> = globalThis.Intl;
 
 const formatOf = (kind: keyof typeof nodeIntl) =>
   function (tag: string, options: object) {
-    const real = NODE_ANSWERS ? undefined : new nodeIntl[kind](tag, options);
-    const asked = JSON.stringify([kind, tag, options]);
+    let real: InstanceType<Format> | undefined;
     return {
-      format(value: number) {
-        const question = `${asked} ${value}`;
-        if (real) answers[question] = real.format(value);
-        return answers[question] ?? `Node was never asked ${question}`;
-      },
+      format: (value: number) =>
+        ask([kind, tag, options, value], () => (real ??= new nodeIntl[kind](tag, options)).format(value)),
     };
   };
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { SCHEMA } from '@/database/schema';
 import { makeCapture } from '@/readings/capture';
 import { surveyDevice } from '@/readings/survey';
 import { DAY, MINUTE, SECOND } from '@/time';
@@ -9,7 +11,7 @@ const NOW = Date.UTC(2026, 9, 27, 18);
 
 export type Input = Awaited<ReturnType<typeof makeInput>>;
 
-/** The demo phone's week and its tour, as plain data. */
+/** The demo phone's week, its tour and its throttled recording, as plain data. */
 export async function makeInput() {
   let now = NOW;
   const { probe, past } = await openDemo({ now: () => now });
@@ -19,5 +21,12 @@ export async function makeInput() {
   for (; now < NOW + 9 * MINUTE; now += 4 * SECOND) snapshots.push(await probe.snapshot(survey.request));
   // A field of the wrong type takes the record checks down their slow path.
   const capture = JSON.stringify(makeCapture(survey, snapshots)).replace('"voltage":', '"voltage":"?","was":');
-  return { week, span: { from: NOW - 7 * DAY, to: NOW }, capture };
+  const dump = readFileSync(`src/database/testing/versions/${SCHEMA.version}.sql`, 'utf8');
+  return {
+    week,
+    span: { from: NOW - 7 * DAY, to: NOW },
+    capture,
+    recordingLines: Object.values(past.recordings()).at(-1)!.split('\n').slice(0, -1),
+    schemaSql: dump.replaceAll(/^INSERT .*$/gm, ''),
+  };
 }

@@ -1,5 +1,6 @@
 // The program that both engines run. `compare.ts` puts the globals before it.
-import { answers } from './engine';
+import './engine';
+import { answers } from './ask';
 import type { Input } from './input';
 import { runScenario } from './scenario';
 

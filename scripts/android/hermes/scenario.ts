@@ -9,18 +9,25 @@ import { thin } from '@/chart/series';
 import { cursorStops } from '@/chart/stops';
 import { clockTicks } from '@/chart/timeAxis';
 import { redactMessage } from '@/crash/redact';
+import type { Store } from '@/database/store';
 import { fileStamp, safeFileName } from '@/files/fileName';
 import { scoreHealth } from '@/health/score';
 import { METRICS } from '@/history/metrics';
 import { MinuteCollector } from '@/history/minute';
+import { saveSamples } from '@/history/samples';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { parseCapture } from '@/readings/capture';
 import { Interpreter } from '@/readings/interpreter';
 import { surveyDevice } from '@/readings/survey';
+import { getAnalyses } from '@/recordings/analysis';
+import { readHeader } from '@/recordings/file';
+import { Importer } from '@/recordings/importer';
+import { getRecordings } from '@/recordings/storedRecordings';
 import { findThrottling } from '@/recordings/throttling';
 import { historyCsv } from '@/reports/historyCsv';
 import { DAY, HOUR, MINUTE, type Span } from '@/time';
+import { askingStore } from './askingStore';
 import type { Input } from './input';
 
 const TYPED = ['44,5', '٤٤٫٥', '４５℃', '111.2 °F', '1,000', '४०', 'hot', ''];
@@ -67,13 +74,29 @@ function wording({ span }: Input, locale: Locale) {
   ];
 }
 
+async function importRecording({ recordingLines }: Input, store: Store) {
+  const recorder = {
+    async readLines(_id: string, offset: number) {
+      const lines = recordingLines.slice(offset, offset + 100);
+      return { lines, nextOffset: offset + lines.length };
+    },
+  };
+  const header = await readHeader(recorder, 'game');
+  await new Importer('game', header!, { store, recorder, onReading: async () => {} }).finish();
+  return getAnalyses(store, await getRecordings(store));
+}
+
 /** What the app's pure code makes of the input, by area. */
 export async function runScenario(input: Input) {
   const { week, span } = input;
   const locales = LANGUAGE_CODES.map((language) =>
     createLocale({ language, tempUnit: language === 'en' ? 'F' : 'C', uses24HourClock: language !== 'en' }),
   );
+  const store = askingStore(input.schemaSql);
+  await saveSamples(store, week);
+  const analyses = await importRecording(input, store);
   return {
+    analyses,
     ...(await interpret(input.capture)),
     charts: [HOUR, 3 * DAY, 7 * DAY].map((ms) => chart(input, { from: span.to - ms, to: span.to }, locales[0]!)),
     wording: locales.map((locale) => wording(input, locale)),
