@@ -55,6 +55,20 @@ test('numbers follow the language, and the region of a phone set to that languag
   expect(numberIn('ar', ['ar-EG'])).toBe('1,234.5');
 });
 
+test.each(['ar-SA', 'en-TH', 'en-IR'])(
+  'dates on a phone set to %s are Gregorian where Intl ignores the calendar asked for',
+  (tag) => {
+    const { DateTimeFormat } = Intl;
+    const ignoring = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((asked, options) => new DateTimeFormat(asked.replace('-ca-gregory', ''), options));
+    const locale = createLocale({ language: languageOf(tag), tempUnit: 'C', phoneTags: [tag] });
+    const date = locale.fullDateTime(new Date(2027, 0, 5).getTime());
+    ignoring.mockRestore();
+    expect(date).toContain('2027');
+  },
+);
+
 test('times follow the phone’s 24-hour setting', () => {
   const at = new Date(2027, 0, 5, 23, 10).getTime();
   const timeOn = (uses24HourClock) => createLocale({ language: 'en', tempUnit: 'C', uses24HourClock }).time(at);

@@ -6,6 +6,9 @@ import { LANGUAGES, languageOf, type Language } from './languages';
 import { createNumberFormats } from './numbers';
 import type { TempUnit } from './temperature';
 
+// These regions have a calendar of their own, which Hermes on Android uses even when asked for the Gregorian.
+const OTHER_CALENDARS = /-(SA|TH|IR|AF)(-|$)/;
+
 export interface LocaleChoice {
   language: Language;
   tempUnit: TempUnit;
@@ -27,7 +30,9 @@ export function createLocale({ language, tempUnit, phoneTags = [], uses24HourClo
   const t = i18n.getFixedT(language);
   const rtl = language === 'ar';
 
-  const regionalTag = phoneTags.find((candidate) => languageOf(candidate) === language);
+  const regionalTag = phoneTags.find(
+    (candidate) => languageOf(candidate) === language && !OTHER_CALENDARS.test(candidate),
+  );
   const region = regionalTag?.match(/-([A-Z]{2}|\d{3})(-|$)/)?.[1];
   // Western digits and the Gregorian calendar throughout, as the kernel's figures and a repair shop's are.
   const tag = `${region ? `${language.split('-')[0]}-${region}` : language}-u-ca-gregory-nu-latn`;

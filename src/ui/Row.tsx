@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import type { Language } from '@/i18n/languages';
 import type { IconName } from './glyphs';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function FactRow({ label, value, color = 'text', testID }: FactRowProps) 
 
 interface RowProps extends AccessibilityProps {
   title: string;
+  titleLanguage?: Language;
   detail?: string;
   icon?: IconName;
   iconColor?: ColorRole;
@@ -44,13 +46,15 @@ interface RowProps extends AccessibilityProps {
   testID?: string;
 }
 
-export function Row({ title, detail, icon, iconColor = 'muted', end, onPress, ...rest }: RowProps) {
+export function Row({ title, titleLanguage, detail, icon, iconColor = 'muted', end, onPress, ...rest }: RowProps) {
   const styles = useStyles();
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.words}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" lang={titleLanguage}>
+          {title}
+        </Text>
         {detail !== undefined && (
           <Text variant="caption" color="muted">
             {detail}

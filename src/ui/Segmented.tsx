@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, space, TOUCH_SIZE } from './tokens';
 import { Touch } from './Touch';
 
 interface SegmentedProps<T> {
@@ -41,9 +41,9 @@ const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.well, borderRadius: radius.control },
   option: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
     borderWidth: 3,
     borderColor: colors.well,

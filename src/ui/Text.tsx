@@ -1,5 +1,5 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { LANGUAGES } from '@/i18n/languages';
+import { LANGUAGES, type Language } from '@/i18n/languages';
 import type { Locale } from '@/i18n/locale';
 import { uiPlatform } from './platform';
 import { useColors } from './theme';
@@ -9,8 +9,8 @@ import { useLocale } from './useLocale';
 const styleCache = new Map<string, TextStyle>();
 
 /** The type style of a variant, for what is not a `Text`, such as an input. */
-export function textStyle(variant: TextVariant, { language, rtl }: Locale): TextStyle {
-  const key = `${variant} ${language}`;
+export function textStyle(variant: TextVariant, { language, rtl }: Pick<Locale, 'language' | 'rtl'>): TextStyle {
+  const key = `${variant} ${language} ${rtl}`;
   const { size, line, face, growth } = typeScale[variant];
   const ownFace = face === 'numeral' || LANGUAGES[language].latin;
   const style = styleCache.get(key) ?? {
@@ -29,14 +29,18 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   center?: boolean;
+  /** The text's own language, where that is not the app's. It chooses the face, and a browser's voice. */
+  lang?: Language;
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...rest }: TextProps) {
   const colors = useColors();
+  const { language, rtl } = useLocale();
+  const type = textStyle(variant, { language: rest.lang ?? language, rtl });
   return (
     <NativeText
       maxFontSizeMultiplier={typeScale[variant].growth}
-      style={[textStyle(variant, useLocale()), { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[type, { color: colors[color] }, center && { textAlign: 'center' }, style]}
       {...rest}
     />
   );

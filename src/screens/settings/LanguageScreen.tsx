@@ -20,6 +20,7 @@ export function LanguageScreen() {
               key={code}
               testID={`language-${code}`}
               title={code === 'system' ? t('settings.followPhone') : LANGUAGES[code].name}
+              titleLanguage={code === 'system' ? undefined : code}
               checked={code === value}
               onPress={() => change(code)}
             />
