@@ -7,7 +7,7 @@ import { inProject } from './project.mjs';
 process.argv.splice(1, 1);
 const entry = resolve(process.argv[1]);
 installPackages();
-if (entry === inProject('bench', 'main.ts')) installSqlite();
+if ([inProject('bench', 'main.ts'), inProject('scripts', 'android', 'main.ts')].includes(entry)) installSqlite();
 
 (await import('tsx/esm/api')).register();
 (await import('tsx/cjs/api')).register();

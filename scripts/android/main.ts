@@ -35,7 +35,7 @@ const CHECKS: Record<string, () => Promise<string | void>> = {
   'Background work needs no network': () => links().then(checkOfflinePatch),
   'All Kotlin passes ktlint': lintKotlin,
   'The plain-JVM Kotlin compiles and passes its tests': testKotlin,
-  "TypeScript accepts the Kotlin recording's lines": checkRecordedLines,
+  "TypeScript imports the Kotlin recording's file": checkRecordedLines,
   'A killed Kotlin recording keeps its snapshots': checkKilledRecording,
   'The workflow passes actionlint': lintWorkflow,
   'The Hermes bundle exports, with nothing meant for a computer': () => bundle().then(checkBundle),

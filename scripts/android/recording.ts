@@ -1,4 +1,4 @@
-import '@/database/testing/substituteModules';
+import '../../bench/substituteModules';
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseSnapshot } from '@hardware/records';

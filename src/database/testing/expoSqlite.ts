@@ -30,6 +30,7 @@ export function deleteDatabases(): void {
   directory = undefined;
 }
 
+declare const afterAll: ((work: () => void) => void) | undefined;
 if (typeof afterAll === 'function') afterAll(deleteDatabases);
 else process.once('exit', deleteDatabases);
 
