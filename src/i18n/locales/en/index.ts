@@ -1,12 +1,23 @@
 import { alerts } from './alerts';
 import * as common from './common';
 import { crash } from './crash';
-import { findings } from './findings';
+import * as findings from './findings';
 import { history } from './history';
 import * as live from './live';
 import { recordings } from './recordings';
-import { reports } from './reports';
+import * as reports from './reports';
 import { settings } from './settings';
 import { storage } from './storage';
 
-export const en = { ...common, ...live, alerts, crash, findings, history, recordings, reports, settings, storage };
+export const en = {
+  ...common,
+  ...live,
+  alerts,
+  crash,
+  ...findings,
+  history,
+  recordings,
+  ...reports,
+  settings,
+  storage,
+};
