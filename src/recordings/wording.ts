@@ -16,6 +16,9 @@ export interface Fact {
 export const describeRecording = ({ startedAt, durationMs }: Recording, { dateTime, duration }: Locale) =>
   dateTime(startedAt) + SEPARATOR + duration(durationMs);
 
+/** A letter tells two recordings apart where their names are alike, or cut short. */
+export const sideName = ({ name }: Recording, side: number) => 'AB'.charAt(side) + SEPARATOR + name;
+
 export function describeVerdict({ verdict, throttledAfterMs, stopped }: Recording, { t, duration }: Locale) {
   return {
     title: t(`recordings.verdict.${verdict}`),
@@ -52,13 +55,14 @@ export function batteryFacts(analyses: Analysis[], locale: Locale): Fact[] {
   const percent = (value: number) => quantity('percent', value);
   const watts = (value: number) => powerDraw.format(value, locale);
   const hasGap = analyses.some(({ gapMs, recording }) => gapMs >= recording.intervalMs);
+  const hasRate = analyses.some(({ percentPerHour }) => percentPerHour !== null);
   const wasPlugged = analyses.some(({ pluggedMs }) => pluggedMs > 0);
   return [
     fact(t('recordings.duration'), (one) => one.recording.durationMs, duration),
     hasGap && fact(t('recordings.gap'), (one) => one.gapMs, duration),
     wasPlugged && fact(t('recordings.plugged'), (one) => one.pluggedMs, duration),
     fact(t('recordings.batteryUsed'), (one) => one.usedPercent, percent),
-    fact(t('recordings.drainRate'), (one) => one.percentPerHour, percent),
+    hasRate && fact(t('recordings.drainRate'), (one) => one.percentPerHour, percent),
     fact(t('recordings.mean', { name: powerDraw.title(locale) }), (one) => one.meanDrawW, watts),
   ].filter((one) => one !== false);
 }

@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { spanOf, type Analysis } from '@/recordings/analysis';
+import { sideName } from '@/recordings/wording';
 import { Charts } from '@/ui/chart/Charts';
 import type { ChartSpec } from '@/ui/chart/types';
 import { Panel, Section } from '@/ui/Panel';
@@ -30,7 +31,7 @@ export const RecordingCharts = memo(function RecordingCharts({ analyses }: { ana
         axis: metric.axis(locale),
         format: (value) => metric.format(value, locale),
         series: tracks.map((track) => track?.series ?? NO_SERIES),
-        names: alone ? undefined : recordings.map(({ name }) => name),
+        names: alone ? undefined : recordings.map(sideName),
         figures: alone && stats && !metric.levels ? <Figures metric={metric} stats={stats} /> : undefined,
       });
     }
