@@ -219,11 +219,11 @@ test('two recordings stand side by side, and either side can be changed', async 
   await startApp({ url: '/recordings' });
   await press('Compare');
   expect(screen.getByTestId('side-a')).toHaveTextContent(/Short.*Cannot tell/);
-  await press(/^Short/);
+  await press(/^A · Short/);
   await press(/^Old battery/, 'radio');
   const used = () => screen.getAllByTestId('fact').find((fact) => within(fact).queryByText('Battery used'));
   expect(used()).toHaveTextContent(/6 %3 %$/);
-  await press(/^Old battery/);
+  await press(/^A · Old battery/);
   await press(/^New battery/, 'radio');
   expect(used()).toHaveTextContent(/3 %6 %$/);
 });

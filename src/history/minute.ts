@@ -15,7 +15,7 @@ function known<T>(readings: Reading[], valueOf: (reading: Reading) => T | null |
 
 const peak = (values: number[]) => (values.length > 0 ? Math.max(...values) : null);
 
-const mean = (values: number[]) =>
+export const mean = (values: number[]) =>
   // Summed as differences from the first, so that a steady value stays exact and cannot slip over a band's edge.
   values[0] === undefined
     ? null

@@ -1,4 +1,5 @@
 import { clockMetrics, METRICS, type Metric } from '@/history/metrics';
+import { mean } from '@/history/minute';
 import type { Device } from '@/readings/types';
 import type { RecordedReading } from './types';
 
@@ -6,12 +7,7 @@ export interface RecordedMetric extends Omit<Metric, 'sql'> {
   read(reading: RecordedReading): number | null;
 }
 
-export function meanOf(values: (number | null | undefined)[]): number | null {
-  const known = values.filter((value) => value != null);
-  const [first] = known;
-  // Summed as differences from the first, so that a steady value stays exact and cannot slip over a band's edge.
-  return first === undefined ? null : first + known.reduce((sum, value) => sum + (value - first), 0) / known.length;
-}
+export const meanOf = (values: (number | null | undefined)[]) => mean(values.filter((value) => value != null));
 
 /** Out of the battery, so that a harder game draws a higher line. */
 export const powerDraw: RecordedMetric = {

@@ -7,6 +7,7 @@ import {
   describeVerdict,
   levelFacts,
   loadFacts,
+  sideName,
   type Fact,
 } from '@/recordings/wording';
 import { Dialog } from '@/ui/Dialog';
@@ -93,7 +94,7 @@ export function CompareScreen() {
             >
               <View style={styles.name}>
                 <Text variant="label" style={styles.shrink}>
-                  {recording.name}
+                  {sideName(recording, side)}
                 </Text>
                 <Icon name="caret-down" size={16} color="muted" />
               </View>

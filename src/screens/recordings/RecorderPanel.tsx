@@ -65,7 +65,7 @@ export function RecorderPanel({ onOpenList }: { onOpenList?(): void }) {
             busy={stopping === 'busy'}
             {...(id === null
               ? { icon: 'record', label: t('recordings.record'), onPress: () => setAsking(true) }
-              : { icon: 'stop', label: t('recordings.stop'), onPress: stop })}
+              : { label: t('recordings.stop'), onPress: stop })}
           />
         </View>
       </Panel>

@@ -14,14 +14,15 @@ interface RecordingRowProps {
 }
 
 export function RecordingRow({ recording, onPress }: RecordingRowProps) {
+  const locale = useLocale();
   return (
     <Touch testID="recording" style={styles.row} onPress={onPress}>
       <View style={styles.words}>
         <Text variant="label">{recording.name}</Text>
         <Text variant="caption" color="muted">
-          {describeRecording(recording, useLocale())}
+          {recording.stopped ? describeRecording(recording, locale) : locale.t('recordings.running')}
         </Text>
-        <Verdict recording={recording} />
+        {recording.stopped && <Verdict recording={recording} />}
       </View>
       <Icon name="caret-right" size={16} color="muted" />
     </Touch>

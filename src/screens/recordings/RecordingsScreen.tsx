@@ -42,12 +42,14 @@ export function RecordingsScreen() {
   const { t } = useLocale();
   const loaded = useRecordings();
   const { recordings } = loaded;
-  const [newest, older] = recordings;
+  const [newest, older] = recordings.filter(({ stopped }) => stopped);
   return (
     <Screen title={t('recordings.title')}>
       <RecorderPanel />
       <Unreadable />
-      <LoadState {...loaded}>{!newest && <EmptyState icon="record" title={t('recordings.empty')} />}</LoadState>
+      <LoadState {...loaded}>
+        {recordings.length === 0 && <EmptyState icon="record" title={t('recordings.empty')} />}
+      </LoadState>
       {newest && older && (
         <Button
           kind="secondary"
