@@ -44,19 +44,18 @@ const TabBar = observer(function TabBar({ state, navigation }: BottomTabBarProps
               style={styles.tab}
             >
               {selected && <View style={styles.marker} />}
-              <View>
-                <Icon name={icon} size={24} color={color} filled={selected} />
-                {count > 0 && (
-                  <View testID="unread-badge" style={styles.badge}>
-                    <Text variant="micro" color="onFill" center>
-                      {count > MOST_SHOWN_UNREAD ? `${number(MOST_SHOWN_UNREAD)}+` : number(count)}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon name={icon} size={24} color={color} filled={selected} />
               <Text variant="micro" color={color} center>
                 {tab}
               </Text>
+              {/* After the name, as it is spoken. */}
+              {count > 0 && (
+                <View testID="unread-badge" style={styles.badge}>
+                  <Text variant="micro" color="onFill" center>
+                    {count > MOST_SHOWN_UNREAD ? `${number(MOST_SHOWN_UNREAD)}+` : number(count)}
+                  </Text>
+                </View>
+              )}
             </Touch>
           );
         })}
@@ -84,8 +83,8 @@ const useStyles = themedStyles((colors) => ({
   },
   badge: {
     position: 'absolute',
-    top: -5,
-    start: 13,
+    top: 5,
+    start: '50%',
     minWidth: 18,
     paddingHorizontal: space.xs,
     paddingVertical: 1,
