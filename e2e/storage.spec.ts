@@ -39,6 +39,17 @@ test('history outlives reloads', async ({ page, openApp }) => {
   }
 });
 
+test('a graph of the demo waits for its week, and never says that it is empty', async ({ page, openApp }) => {
+  let sendWeek = () => {};
+  const sent = new Promise<void>((resolve) => (sendWeek = resolve));
+  await page.route('**/api/demo/history', (route) => sent.then(() => route.continue()));
+  await openApp(['--demo'], '/cpu');
+  await expect(page.getByLabel(/^CPU.*\d/).first()).toBeVisible();
+  await expect(page.getByTestId('graph').getByLabel('Loading…')).toBeVisible();
+  sendWeek();
+  await expect(page.getByTestId('chart').first()).toBeVisible();
+});
+
 test('the demo gets a new week when it is opened days later', async ({ page, openApp }) => {
   await openApp(['--demo'], '/history');
   await expectStoredWeek(page);

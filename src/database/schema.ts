@@ -1,6 +1,11 @@
-import { createTable, schemaMigrations, type SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import {
+  createTable,
+  schemaMigrations,
+  unsafeExecuteSql,
+  type SchemaMigrations,
+} from '@nozbe/watermelondb/Schema/migrations';
 import type { Table } from './table';
-import { alertEvents, alertRules, recordedReadings, recordings, reports, samples } from './tables';
+import { alertEvents, alertRules, BACKGROUND_INDEX, recordedReadings, recordings, reports, samples } from './tables';
 
 export interface Schema {
   version: number;
@@ -10,9 +15,12 @@ export interface Schema {
 
 /** A new version needs its migration here, and its dump in testing/versions. */
 export const SCHEMA: Schema = {
-  version: 2,
+  version: 3,
   tables: [samples, alertRules, alertEvents, reports, recordings, recordedReadings],
   migrations: schemaMigrations({
-    migrations: [{ toVersion: 2, steps: [createTable(recordings.spec), createTable(recordedReadings.spec)] }],
+    migrations: [
+      { toVersion: 2, steps: [createTable(recordings.spec), createTable(recordedReadings.spec)] },
+      { toVersion: 3, steps: [unsafeExecuteSql(BACKGROUND_INDEX)] },
+    ],
   }),
 };

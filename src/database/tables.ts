@@ -2,6 +2,9 @@ import { defineTable } from './table';
 
 // Released tables change only together with a step in schema.ts.
 
+/** Without it, finding the last background sample reads every sample since, which can be the whole table. */
+export const BACKGROUND_INDEX = `create index "samples_background" on "samples" ("taken_at") where origin = 'background';`;
+
 /** Written and aggregated in SQL: see src/history/sampleRow.ts. */
 export const samples = defineTable(
   'samples',
@@ -39,7 +42,7 @@ export const samples = defineTable(
       sql
         .replace('"id" primary key', '"id"')
         .replace('"taken_at"', '"taken_at" integer primary key')
-        .replace(/create index[^;]*;/g, ''),
+        .replace(/create index[^;]*;/g, '') + BACKGROUND_INDEX,
   },
 );
 

@@ -39,3 +39,13 @@ test.each([
 ])('held back, given %s', async (_, samples, circumstances, heldBack) => {
   expect((await recordOf(samples, circumstances)).heldBack).toBe(heldBack);
 });
+
+test('the last background sample is found without reading the others', async () => {
+  const store = aStore();
+  const queries = jest.spyOn(store, 'query');
+  await getBackgroundRecord(store, { now: NOW, bootedAt: NOW, intervalMs: MINUTE, limits: { restricted: true } });
+  const [[sql, args]] = queries.mock.calls;
+  expect(await store.query(`explain query plan ${sql}`, args)).toMatchObject([
+    { detail: expect.stringContaining('INDEX samples_background') },
+  ]);
+});

@@ -1,7 +1,9 @@
 import { hardware } from '@hardware/hardware';
 import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 import { systemClock } from '@/time';
 import { Core, type PhoneHabits } from './core';
+import { seedDemoHistory } from './demoHistory';
 
 function readHabits(): PhoneHabits {
   const locales = getLocales();
@@ -17,8 +19,11 @@ function readHabits(): PhoneHabits {
 /** A new core on this device's hardware, with its settings loaded. */
 export async function openCore(): Promise<Core> {
   const core = new Core(await hardware.system.getSource(), hardware, systemClock, readHabits);
+  // A background run has a sensor of its own.
+  if (AppState.currentState !== 'background') core.sensor.surveyAhead();
   // Live views go on without a database; the store's `problem` says what is wrong with it.
   await core.settings.load().catch(() => {});
+  seedDemoHistory(core);
   return core;
 }
 

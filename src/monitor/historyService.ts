@@ -6,7 +6,6 @@ import { clearHistory, insertSamples } from '@/history/samples';
 import type { Reading } from '@/readings/types';
 import { MINUTE } from '@/time';
 import type { Core } from './core';
-import { seedDemoHistory } from './demoHistory';
 import type { Participant } from './sampler';
 
 /** How many samples wait in memory while writes fail: a day in front. */
@@ -31,7 +30,6 @@ export class HistoryService implements Participant {
     const timed = { ...reading, takenAt: reading.takenAt ?? clock.now() };
     const starting = !this.lastMoment;
     this.lastMoment = timed;
-    if (starting) seedDemoHistory(this.core);
     const minute = this.minutes.add(timed);
     if (minute || starting) this.saveQuietly(minute);
   }

@@ -10,12 +10,13 @@ import type { Device, Reading, Survey } from '@/readings/types';
 const CALIBRATION_KEY = 'calibration';
 const SNAPSHOTS_IN_A_CAPTURE = 15;
 
-/** The probe and its interpreter. It surveys the device at the first reading, and again if that failed. */
+/** The probe and its interpreter. It surveys the device before the first reading, and again if that failed. */
 export class Sensor {
   survey: Survey | null = null;
   device: Device | null = null;
   private readonly recent: Snapshot[] = [];
   private interpreter: Interpreter | null = null;
+  private earlySurvey: Promise<Survey> | null = null;
 
   constructor(
     private readonly probe: Probe,
@@ -29,8 +30,19 @@ export class Sensor {
     return this.interpreter?.calibration;
   }
 
+  /** Starts the survey while the database opens and the first screen is built, which would else wait in turn. */
+  surveyAhead() {
+    this.earlySurvey = this.getSurvey();
+    this.earlySurvey.catch(() => (this.earlySurvey = null));
+  }
+
   async getSurvey(): Promise<Survey> {
     if (this.survey) return this.survey;
+    // It is waited for once only, since it may hang.
+    const { earlySurvey } = this;
+    this.earlySurvey = null;
+    if (earlySurvey) return earlySurvey;
+
     const [survey, learned] = await Promise.all([
       surveyDevice(this.probe),
       this.store.getValue(CALIBRATION_KEY).catch(() => null),

@@ -38,12 +38,11 @@ function useBackgroundRecord(): BackgroundRecord | null {
   return record;
 }
 
-export function BackgroundStatus() {
+function LastBackgroundSample() {
   const { t, dateTime } = useLocale();
   const { kind } = useCore().source;
   const record = useBackgroundRecord();
 
-  if (kind === 'computer' || kind === 'replay') return <Note>{t('storage.background.browser')}</Note>;
   if (!record) return null;
   return (
     <>
@@ -63,4 +62,11 @@ export function BackgroundStatus() {
       </Panel>
     </>
   );
+}
+
+export function BackgroundStatus() {
+  const { t } = useLocale();
+  const { kind } = useCore().source;
+  const runsInBackground = kind === 'phone' || kind === 'demo';
+  return runsInBackground ? <LastBackgroundSample /> : <Note>{t('storage.background.browser')}</Note>;
 }
