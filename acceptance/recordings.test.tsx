@@ -111,7 +111,7 @@ test('if JavaScript is gone the file grows on: the next start lists its alerts s
   expect(await getEvents(store, ALL_TIME)).toMatchObject([{ type: 'temp_high', value: 47, read: false }]);
   expect(notifications.shown).toEqual([]);
   expect((await getSamples(store, ALL_TIME)).filter(({ origin }) => origin === 'recording')).toHaveLength(3);
-  await pass(5 * SECOND);
+  await passFrozen(5 * SECOND);
   expect(spaced(phone.recorder.notificationText)).toContain('33 °C');
 
   await press('Stop');
