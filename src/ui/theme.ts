@@ -15,10 +15,3 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(make: (colors:
     return sheet;
   };
 }
-
-/** A six-digit token colour at an opacity from 0 to 1. */
-export const withOpacity = (color: string, opacity: number) =>
-  color +
-  Math.round(opacity * 255)
-    .toString(16)
-    .padStart(2, '0');

@@ -1,9 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { layOutPlot, strip, timeScale } from '@/chart/plot';
 import { cursorStops, type Stop } from '@/chart/stops';
-import type { Span } from '@/time';
 import { Direction } from '../Direction';
 import { Drawing } from '../Drawing';
 import type { Pen } from '../pen';
@@ -13,51 +11,32 @@ import { space, TOUCH_SIZE } from '../tokens';
 import { useLocale } from '../useLocale';
 import { AxisLabels } from './AxisLabels';
 import { CursorLayer } from './CursorLayer';
+import { layOutChart, type ChartFrame } from './layout';
 import { Legend } from './Legend';
 import { paintChart } from './paint';
 import { Scrubber } from './Scrubber';
-import type { TimeLabels } from './timeLabels';
 import type { ChartSpec } from './types';
 import type { Cursor } from './useCursor';
 import { describeStop, summarise } from './wording';
 
-// Room around the plot for dots at its edges and for labels. Stacked charts have the same, so their times line up.
-const MARGIN = { start: 3, end: 42, top: 10, topWithWords: 20, bottom: 24 };
-
-export const plotWidth = (chartWidth: number) => chartWidth - MARGIN.start - MARGIN.end;
-
-interface ChartProps {
+interface ChartProps extends ChartFrame {
   spec: ChartSpec;
-  span: Span;
-  highlight?: Span | null;
-  time: TimeLabels;
   cursor: Cursor;
-  width: number;
-  height: number;
 }
 
 export function Chart({ spec, span, highlight, time, cursor, width, height }: ChartProps) {
   const locale = useLocale();
   const colors = useColors();
-  const { title, channel, axis, series, figures } = spec;
+  const { title, channel, figures } = spec;
 
-  const { plot, stops, times, marked } = useMemo(() => {
-    const y = axis.stepped ? MARGIN.topWithWords : MARGIN.top;
-    const box = { x: MARGIN.start, y, width: plotWidth(width), height: height - y - MARGIN.bottom };
-    const plot = layOutPlot({ series, span, axis, box, tickGap: 28 });
-    const xOf = timeScale(span, box);
-    return {
-      plot,
-      stops: cursorStops(plot.traces),
-      times: time.ticks.map(({ at, label }) => ({ x: xOf(at), label })),
-      marked: highlight ? strip(highlight, span, box) : null,
-    };
-  }, [axis, series, span, highlight, time, width, height]);
-
-  const draw = useCallback(
-    (pen: Pen) => paintChart(pen, { plot, gridXs: times.map(({ x }) => x), highlight: marked, channel, colors }),
-    [plot, times, marked, channel, colors],
+  const layout = useMemo(
+    () => layOutChart(spec, { span, highlight, time, width, height }, locale),
+    [spec, span, highlight, time, width, height, locale],
   );
+  const { plot } = layout;
+  const stops = useMemo(() => cursorStops(plot.traces), [plot]);
+
+  const draw = useCallback((pen: Pen) => paintChart(pen, { ...layout, channel, colors }), [layout, channel, colors]);
   const describe = (stop: Stop) => describeStop(stop, spec, time, locale);
   const hasStops = stops.length > 0;
   const makeWay = useAnimatedStyle(() => ({ opacity: hasStops && cursor.get() !== null ? 0 : 1 }));
@@ -73,7 +52,7 @@ export function Chart({ spec, span, highlight, time, cursor, width, height }: Ch
       <Animated.View style={[styles.tooltipRoom, makeWay]}>{figures ?? heading}</Animated.View>
       <Direction rtl={false} style={{ width, height }}>
         <Drawing width={width} height={height} draw={draw} />
-        <AxisLabels plot={plot} times={times} inside={axis.stepped} />
+        <AxisLabels labels={layout.labels} />
         {hasStops && <Scrubber label={summarise(spec, locale)} stops={stops} describe={describe} cursor={cursor} />}
         <CursorLayer
           plot={plot}
@@ -85,7 +64,7 @@ export function Chart({ spec, span, highlight, time, cursor, width, height }: Ch
           title={figures === undefined ? title : undefined}
         />
       </Direction>
-      <Legend spec={spec} plot={plot} highlighted={marked !== null} />
+      <Legend spec={spec} layout={layout} />
     </View>
   );
 }

@@ -4,7 +4,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Span } from '@/time';
 import { CONTENT_WIDTH, space } from '../tokens';
 import { useLocale } from '../useLocale';
-import { Chart, plotWidth } from './Chart';
+import { Chart } from './Chart';
+import { plotWidth, type Highlight } from './layout';
 import { timeLabels, type TimeKind } from './timeLabels';
 import type { ChartSpec } from './types';
 
@@ -18,7 +19,7 @@ interface ChartsProps {
   charts: readonly ChartSpec[];
   span: Span;
   time?: TimeKind;
-  highlight?: Span | null;
+  highlight?: Highlight | null;
 }
 
 /** One chart, or several stacked on one span of time and one cursor. It belongs in a padded panel. */

@@ -1,8 +1,7 @@
 import { areaUnderMean, meanLine, peakArea, type Draw } from '@/chart/paths';
 import type { Box, Plot, Trace } from '@/chart/plot';
 import type { Pen } from '../pen';
-import { withOpacity } from '../theme';
-import type { Channel, Colors } from '../tokens';
+import { withOpacity, type Channel, type Colors } from '../tokens';
 
 export const PEAK_OPACITY = 0.22;
 export const SHADE_OPACITY = 0.13;
