@@ -1,8 +1,10 @@
+import type { Series } from '@/chart/series';
 import type { Band, ValueAxis } from '@/chart/valueAxis';
 import { BANDS } from '@/health/status';
 import type { Locale } from '@/i18n/locale';
 import { fromCelsius } from '@/i18n/temperature';
 import { THERMAL_LEVELS, type Device } from '@/readings/types';
+import type { ChartSpec } from '@/ui/chart/types';
 import type { Channel } from '@/ui/tokens';
 import { clusterMHzSql } from './sampleRow';
 
@@ -120,6 +122,16 @@ export const METRICS = {
 } satisfies Record<string, Metric>;
 
 export type MetricId = keyof typeof METRICS;
+
+export function chartOf(metric: Omit<Metric, 'sql'>, series: Series[], locale: Locale): ChartSpec {
+  return {
+    title: metric.title(locale),
+    channel: metric.channel,
+    axis: metric.axis(locale),
+    format: (value) => metric.format(value, locale),
+    series,
+  };
+}
 
 /** The mean clock of each cluster of cores. */
 export function clockMetrics({ cores, clusters }: Pick<Device, 'cores' | 'clusters'>): Metric[] {

@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Graph } from '@/history/graph';
+import { chartOf } from '@/history/metrics';
 import { Button } from '@/ui/Button';
 import { Charts } from '@/ui/chart/Charts';
 import { EmptyState, Loading } from '@/ui/EmptyState';
@@ -15,16 +16,7 @@ function Plots({ graph: { histories, span, moment } }: { graph: Graph }) {
   const charts = useMemo(
     () =>
       histories.flatMap(({ metric, series, stats }) =>
-        stats
-          ? {
-              title: metric.title(locale),
-              channel: metric.channel,
-              axis: metric.axis(locale),
-              format: (value: number) => metric.format(value, locale),
-              series: [series],
-              figures: <Figures metric={metric} stats={stats} />,
-            }
-          : [],
+        stats ? { ...chartOf(metric, [series], locale), figures: <Figures metric={metric} stats={stats} /> } : [],
       ),
     [histories, locale],
   );

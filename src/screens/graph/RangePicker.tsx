@@ -2,8 +2,14 @@ import { RANGES } from '@/history/ranges';
 import { Segmented } from '@/ui/Segmented';
 import { useLocale } from '@/ui/useLocale';
 
-export function RangePicker(props: { value: number | null; onChange(rangeMs: number): void }) {
+interface RangePickerProps {
+  ranges?: readonly number[];
+  value: number | null;
+  onChange(rangeMs: number): void;
+}
+
+export function RangePicker({ ranges = RANGES, ...props }: RangePickerProps) {
   const { t, duration } = useLocale();
-  const options = RANGES.map((value) => ({ value, label: duration(value) }));
+  const options = ranges.map((value) => ({ value, label: duration(value) }));
   return <Segmented<number> label={t('history.range')} options={options} {...props} />;
 }

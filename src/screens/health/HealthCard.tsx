@@ -1,16 +1,14 @@
 import { View } from 'react-native';
-import type { HealthLabel } from '@/health/score';
+import { LABEL_TONES, scoreBasis } from '@/health/words';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { themedStyles, useColors } from '@/ui/theme';
-import { radius, space, type ColorRole } from '@/ui/tokens';
+import { radius, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLocale } from '@/ui/useLocale';
 import { absenceWord } from '../live/channels';
 import { useLive } from '../useWatched';
 import { ScoreDial } from './ScoreDial';
-
-const LABEL_COLORS: Record<HealthLabel, ColorRole> = { good: 'normal', fair: 'elevated', attention: 'high' };
 
 export function HealthCard({ onPress }: { onPress?(): void }) {
   const locale = useLocale();
@@ -25,9 +23,9 @@ export function HealthCard({ onPress }: { onPress?(): void }) {
     }
     return {
       score: health.score,
-      color: LABEL_COLORS[health.label],
+      color: LABEL_TONES[health.label],
       word: t(`health.${health.label}`),
-      basis: t('health.basis', { measured: number(health.metricCount), total: number(health.factors.length) }),
+      basis: scoreBasis(health, locale),
     };
   });
   const name = t('health.score');

@@ -3,6 +3,7 @@ import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
 import { FactorRow } from './FactorRow';
 import { HealthCard } from './HealthCard';
+import { PastReview } from './PastReview';
 
 export function HealthScreen() {
   const { t } = useLocale();
@@ -18,6 +19,7 @@ export function HealthScreen() {
           <FactorRow metric="battery" />
         </Panel>
       </Section>
+      <PastReview />
       <Note>{t('common.disclaimer')}</Note>
     </Screen>
   );

@@ -10,6 +10,7 @@ import { useLocale } from '@/ui/useLocale';
 import { GraphPanel } from '../graph/GraphPanel';
 import { RangePicker } from '../graph/RangePicker';
 import { useGraph } from '../graph/useGraph';
+import { ExportHistory } from '../reports/ExportHistory';
 import { useCore } from '../useCore';
 import { useWatched } from '../useWatched';
 import { BackgroundStatus } from './BackgroundStatus';
@@ -46,6 +47,7 @@ export function HistoryScreen() {
       )}
       <GraphPanel {...loaded} />
       <MetricPicker metrics={metrics} value={metric} onChange={({ id }) => change({ metricId: id })} />
+      {graph?.sampled && <ExportHistory key={graph.rangeMs} getSpan={() => graph.span} />}
       <BackgroundStatus />
       <ClearHistory />
     </Screen>

@@ -73,6 +73,10 @@ export function absenceWord({ state }: LiveStore, { t }: Locale, onItsWay = fals
   return state === 'waiting' || onItsWay ? t('live.measuring') : t('common.notAvailable');
 }
 
+/** CPU usage takes two readings. */
+export const isAwaited = (channel: Channel, { settling, reading }: LiveStore) =>
+  channel === 'cpu' && settling && reading?.cpuSource != null;
+
 export function viewChannel(channel: Channel, live: LiveStore, locale: Locale): ChannelView {
   const { reading } = live;
   const value = reading && CHANNELS[channel].value(reading);
@@ -80,8 +84,7 @@ export function viewChannel(channel: Channel, live: LiveStore, locale: Locale): 
   const word = reading && status && statusWord(channel, status, reading, locale);
   if (!reading || value === null) {
     if (status === 'high') return { figure: null, word, status };
-    const onItsWay = channel === 'cpu' && live.settling && reading?.cpuSource != null;
-    return { figure: null, word: absenceWord(live, locale, onItsWay), status: null };
+    return { figure: null, word: absenceWord(live, locale, isAwaited(channel, live)), status: null };
   }
   const figure = channel === 'temperature' ? locale.temperature(value) : locale.percent(value);
   return { figure: locale.approximately(figure, channel === 'cpu' && reading.cpuApproximate), word, status };

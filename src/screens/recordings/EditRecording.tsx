@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { useLocale } from '@/ui/useLocale';
 import { useCore, useService } from '../useCore';
-import { TaskDialog } from './TaskDialog';
+import { TaskDialog } from '../TaskDialog';
 
 /** The header's Rename and Delete. A running recording has to be stopped before it can be deleted. */
 export function EditRecording({ recording: { id, name, stopped } }: { recording: Recording }) {

@@ -12,7 +12,7 @@ import { useWatched } from '../useWatched';
 import { LoadState } from './LoadState';
 import { openRecording, RecorderPanel } from './RecorderPanel';
 import { RecordingRow } from './RecordingRow';
-import { TaskDialog } from './TaskDialog';
+import { TaskDialog } from '../TaskDialog';
 import { useRecordings } from './useRecordings';
 
 function Unreadable() {

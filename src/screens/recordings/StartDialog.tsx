@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useLocale } from '@/ui/useLocale';
 import { useCore, useService } from '../useCore';
-import { TaskDialog } from './TaskDialog';
+import { TaskDialog } from '../TaskDialog';
 
 export function StartDialog({ onClose }: { onClose(): void }) {
   const { t, duration, dateTime } = useLocale();

@@ -1,37 +1,46 @@
 import { useState } from 'react';
-import { shareTextFile } from '@/files/share';
-import { getSamples } from '@/history/samples';
-import { historyCsv } from '@/reports/historyCsv';
-import { DAY } from '@/time';
-import { Banner } from '@/ui/Banner';
+import { spanOf } from '@/history/ranges';
+import { DAY, HOUR } from '@/time';
 import { Button } from '@/ui/Button';
 import { Panel } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { useLocale } from '@/ui/useLocale';
 import { RangePicker } from '../graph/RangePicker';
 import { useCore } from '../useCore';
-import { useTask } from '../useTask';
+import { ExportHistory } from './ExportHistory';
+import { PastReports } from './PastReports';
+import { ProblemBanner } from './ProblemBanner';
+import { useReportTask } from './useReportTask';
+
+const RANGES = [HOUR, DAY, 7 * DAY];
 
 export function ReportsScreen() {
-  const { t, tempUnit } = useLocale();
-  const { store, clock } = useCore();
+  const { t } = useLocale();
+  const { clock } = useCore();
   const [rangeMs, setRangeMs] = useState(DAY);
-  const [emptyRangeMs, setEmptyRangeMs] = useState<number | null>(null);
-  const [exporting, exportCsv] = useTask(async () => {
-    const to = clock.now();
-    const span = { from: to - rangeMs, to };
-    const samples = await getSamples(store, span);
-    setEmptyRangeMs(samples.length === 0 ? rangeMs : null);
-    if (samples.length > 0) await shareTextFile(historyCsv(samples, span, tempUnit));
+  const [triedMs, setTriedMs] = useState<number | null>(null);
+  const pdf = useReportTask((service) => {
+    setTriedMs(rangeMs);
+    return service.createForRange(rangeMs);
   });
+  const isOutdated = pdf.problem === 'notEnough' && triedMs !== rangeMs;
   return (
     <Screen title={t('live.reports')}>
       <Panel padded>
-        <RangePicker value={rangeMs} onChange={setRangeMs} />
-        <Button icon="file-csv" label={t('reports.exportCsv')} busy={exporting === 'busy'} onPress={exportCsv} />
+        <Text color="muted">{t('reports.intro')}</Text>
+        <RangePicker ranges={RANGES} value={rangeMs} onChange={setRangeMs} />
+        <Button
+          testID="create-pdf"
+          icon="file-pdf"
+          label={t(pdf.busy ? 'reports.creating' : 'reports.createPdf')}
+          busy={pdf.busy}
+          onPress={pdf.run}
+        />
+        <ProblemBanner problem={isOutdated ? null : pdf.problem} />
+        <ExportHistory key={rangeMs} getSpan={() => spanOf(rangeMs, clock.now())} />
       </Panel>
-      {emptyRangeMs === rangeMs && <Banner text={t('reports.notEnough')} />}
-      {exporting === 'failed' && <Banner kind="error" text={t('reports.failed')} />}
+      <PastReports />
     </Screen>
   );
 }

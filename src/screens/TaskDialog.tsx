@@ -2,22 +2,24 @@ import type { ComponentProps } from 'react';
 import { Banner } from '@/ui/Banner';
 import { Dialog } from '@/ui/Dialog';
 import { useLocale } from '@/ui/useLocale';
-import { useTask } from '../useTask';
+import { useTask } from './useTask';
 
 type TaskDialogProps = Omit<ComponentProps<typeof Dialog>, 'confirm'> & {
   label: string;
   danger?: boolean;
+  /** What to say if the task fails. */
+  failure?: string;
   task(): Promise<unknown>;
 };
 
 /** A dialog whose button starts a task. If that fails, it says so and stays open. */
-export function TaskDialog({ label, danger, task, children, ...dialog }: TaskDialogProps) {
+export function TaskDialog({ label, danger, failure, task, children, ...dialog }: TaskDialogProps) {
   const { t } = useLocale();
   const [state, onPress] = useTask(task);
   return (
     <Dialog {...dialog} confirm={{ label, danger, onPress, busy: state === 'busy' }}>
       {children}
-      {state === 'failed' && <Banner kind="error" text={t('recordings.failed')} />}
+      {state === 'failed' && <Banner kind="error" text={failure ?? t('recordings.failed')} />}
     </Dialog>
   );
 }

@@ -1,0 +1,3 @@
+export class FileGoneError extends Error {
+  override name = 'FileGoneError';
+}

@@ -1,0 +1,37 @@
+import { openPdfFolder } from '@/files/pdfFolder';
+import type { Printable } from '@/files/types';
+import type { Audience } from '@/reports/document/parts';
+import { ReportLibrary, type Report } from '@/reports/library';
+import { paperFor } from '@/reports/paper';
+import { gatherEvidence } from '@/reports/rangeEvidence';
+import { rangeReport } from '@/reports/rangeReport';
+import { HOUR } from '@/time';
+import type { Core } from './core';
+import { LiveStore } from './liveStore';
+
+/** Makes PDFs in the owner's language, unit and paper size, and keeps them. */
+export class ReportService {
+  readonly library: ReportLibrary;
+
+  constructor(private readonly core: Core) {
+    this.library = new ReportLibrary(core.store, openPdfFolder(`reports-${core.source.dataName}`));
+  }
+
+  create(title: string | null, lengthMs: number, write: (audience: Audience) => Printable): Promise<Report> {
+    const { locale, habits, clock } = this.core;
+    const createdAt = clock.now();
+    const audience = { locale, paper: paperFor(habits.regionCode), timeZone: habits.timeZone, createdAt };
+    return this.library.add({ title, createdAt, rangeHours: lengthMs / HOUR }, write(audience));
+  }
+
+  /** Of the range up to now. Null when it has too few samples. */
+  async createForRange(rangeMs: number): Promise<Report | null> {
+    const { store, clock, sensor } = this.core;
+    const to = clock.now();
+    const evidence = await gatherEvidence(store, { from: to - rangeMs, to });
+    if (!evidence) return null;
+    await sensor.getSurvey();
+    const { reading } = this.core.service(LiveStore);
+    return this.create(null, rangeMs, (audience) => rangeReport(evidence, sensor.device!, reading, audience));
+  }
+}

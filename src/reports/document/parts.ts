@@ -1,0 +1,121 @@
+import type { Paper, Printable } from '@/files/types';
+import type { Locale } from '@/i18n/locale';
+import type { Device } from '@/readings/types';
+import { lightColors, type ColorRole } from '@/ui/tokens';
+import { html, verbatim, type Content } from './html';
+import { styleSheet } from './style';
+
+/** What every report is written for. */
+export interface Audience {
+  locale: Locale;
+  paper: Paper;
+  timeZone: string | null;
+  createdAt: number;
+}
+
+/** Null reads "Not available". */
+export type Fact = [label: string, value: Content];
+
+/** Text from outside keeps its own direction, and cannot turn what follows it around. */
+export const isolated = (text: string | null) => text && html`<bdi>${text}</bdi>`;
+
+export const tinted = (color: ColorRole, content: Content) =>
+  html`<b style="color:${lightColors[color]}">${content}</b>`;
+
+export const note = (text: string) => html`<p class="note">${text}</p>`;
+
+/** One that is `whole` stays on one page; `new-page` starts one. */
+export const section = (title: Content, content: Content, flow: 'whole' | 'new-page' | '' = '') =>
+  html`<section class="${flow}">
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+
+export const columns = (...parts: Content[]) => html`<div class="columns whole">${parts}</div>`;
+
+export function facts(list: Fact[], { t }: Locale) {
+  const missing = html`<small>${t('common.notAvailable')}</small>`;
+  const rows = list.map(
+    ([label, value]) =>
+      html`<tr>
+        <th>${label}</th>
+        <td>${value ?? missing}</td>
+      </tr>`,
+  );
+  return html`<table class="facts">
+    ${rows}
+  </table>`;
+}
+
+/** A null cell is a dash. */
+export function table(heads: string[], rows: Content[][]) {
+  const head =
+    heads.length > 0 &&
+    html`<thead>
+      <tr>
+        ${heads.map((text) => html`<th>${text}</th>`)}
+      </tr>
+    </thead>`;
+  const body = rows.map(
+    (cells) =>
+      html`<tr>
+        ${cells.map((cell) => html`<td>${cell ?? '—'}</td>`)}
+      </tr>`,
+  );
+  return html`<table>
+    ${head}${body}
+  </table>`;
+}
+
+/** What a technician needs to know of the device. None of it tells one phone from another of its kind. */
+export function deviceFacts(
+  device: Pick<Device, 'manufacturer' | 'model' | 'osVersion' | 'processorName'>,
+  { t }: Locale,
+): Fact[] {
+  return [
+    [t('device.manufacturer'), isolated(device.manufacturer)],
+    [t('device.model'), isolated(device.model)],
+    [t('device.system'), isolated(device.osVersion)],
+    [t('cpu.processor'), isolated(device.processorName)],
+  ];
+}
+
+function utcOffset(at: number): string {
+  const minutes = -new Date(at).getTimezoneOffset();
+  const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  return `UTC${minutes < 0 ? '−' : '+'}${twoDigits(Math.abs(minutes) / 60)}:${twoDigits(Math.abs(minutes) % 60)}`;
+}
+
+export function timeFacts({ locale: { t, fullDateTime }, timeZone, createdAt }: Audience): Fact[] {
+  const offset = utcOffset(createdAt);
+  return [
+    [t('pdf.timeZone'), isolated(timeZone ? `${timeZone} (${offset})` : offset)],
+    [t('pdf.created'), fullDateTime(createdAt)],
+  ];
+}
+
+/** The whole document. Its policy lets it load and run nothing. */
+export function printable({ locale, paper }: Audience, title: string, lead: Content, body: Content): Printable {
+  const { t, language, rtl } = locale;
+  const { markup } = html`<!doctype html>
+    <html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
+      <head>
+        <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+        <title>${title}</title>
+        <style>
+          ${verbatim(styleSheet(paper))}
+        </style>
+      </head>
+      <body>
+        <header>
+          <p class="muted">${t('common.appName')}</p>
+          <h1>${isolated(title)}</h1>
+          <p class="lead">${lead}</p>
+        </header>
+        ${body}
+        <footer class="whole">${note(t('common.disclaimer'))}</footer>
+      </body>
+    </html>`;
+  return { html: markup, paper };
+}

@@ -1,0 +1,44 @@
+import type { Paper } from '@/files/types';
+import { lightColors as colors } from '@/ui/tokens';
+
+/** In CSS pixels. It fits both A4 and Letter. */
+export const BODY_WIDTH = 688;
+
+/** The system's faces: the printing view does not wait for a web font, and would leave its text out. */
+export const styleSheet = ({ width, height }: Paper) => `
+@page { size: ${width}pt ${height}pt; margin: 40pt 36pt 44pt;
+  @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 10px sans-serif; color: ${colors.muted} } }
+* { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { width: ${BODY_WIDTH}px; margin: auto; font: 12px/17px Roboto, "Noto Sans", sans-serif; color: ${colors.text};
+  font-variant-numeric: tabular-nums; overflow-wrap: break-word }
+header { margin-bottom: 8px; padding-bottom: 12px; border-bottom: 2px solid }
+h1 { font-size: 28px; line-height: 36px }
+h2 { font-size: 16px; line-height: 24px; margin: 18px 0 6px; break-after: avoid }
+h2 small { margin-inline-start: 8px; font-size: 11px; font-weight: 400 }
+h3 { font-size: 13px }
+tr, figure, .whole { break-inside: avoid }
+.new-page { break-before: page }
+.new-page > h2 { margin-top: 0 }
+.lead { font-size: 15px; line-height: 22px }
+.muted, small, th { color: ${colors.muted} }
+.note { margin-top: 6px; font-size: 11px; line-height: 15px; color: ${colors.muted} }
+.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px; align-items: start }
+table { width: 100%; border-collapse: collapse }
+th, td { padding: 4px 0; border-bottom: 1px solid ${colors.line}; text-align: start; vertical-align: top; font-weight: 400 }
+th + th, th + td, td + td { padding-inline-start: 14px }
+thead th { font-size: 11px; vertical-align: bottom }
+.facts td { text-align: end; font-weight: 600; overflow-wrap: anywhere }
+.aside { text-align: end; white-space: nowrap }
+.tag { padding: 0 7px; border-radius: 5px; font-size: 11px; font-weight: 600; color: ${colors.onFill}; display: inline-block }
+.score { display: grid; grid-template-columns: 150px 1fr; column-gap: 16px; align-items: center }
+.numeral { font-size: 52px; line-height: 56px; font-weight: 700 }
+figure { margin-top: 10px }
+figcaption { display: flex; align-items: baseline }
+figcaption h3 { flex: 1 }
+figcaption span { margin-inline-start: 18px }
+svg { display: block; direction: ltr; font-size: 10px; overflow: visible }
+.legend { font-size: 10px; line-height: 14px; color: ${colors.muted} }
+.legend span { margin-inline-end: 14px; display: inline-block }
+.legend i { display: inline-block; width: 10px; height: 10px; margin-inline-end: 5px; border: 0 solid; border-radius: 2px; vertical-align: middle }
+footer { margin-top: 20px; break-before: avoid }
+`;

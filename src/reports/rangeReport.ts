@@ -1,0 +1,178 @@
+import { describeAlert } from '@/alerts/wording';
+import type { Printable } from '@/files/types';
+import { leadingFindings } from '@/health/findings/review';
+import { countOfSamples, describeBasis, describeCalm, describeFinding } from '@/health/findings/words';
+import { scoreHealth } from '@/health/score';
+import { explainFactor, factorName, LABEL_TONES, penaltyFigure, scoreBasis } from '@/health/words';
+import { describeDrain } from '@/history/drainWords';
+import { chartOf } from '@/history/metrics';
+import type { Locale } from '@/i18n/locale';
+import type { Device, Reading } from '@/readings/types';
+import { lightColors } from '@/ui/tokens';
+import { figure } from './document/figure';
+import { html } from './document/html';
+import {
+  columns,
+  deviceFacts,
+  facts,
+  note,
+  printable,
+  section,
+  table,
+  timeFacts,
+  tinted,
+  type Audience,
+} from './document/parts';
+import type { RangeEvidence } from './rangeEvidence';
+
+/** What keeps the findings on page one, and any week within four pages. */
+const MOST = { findings: 6, drains: 14, alerts: 10 };
+
+function score(reading: Reading | null, locale: Locale) {
+  const { t, number } = locale;
+  const health = reading && scoreHealth(reading);
+  if (!reading || !health?.label) return section(t('pdf.scoreNow'), html`<p>${t('health.noScore')}</p>`);
+  const factors = health.factors.map((factor) => [
+    html`<b>${factorName(factor.metric, locale)}</b>`,
+    explainFactor(factor, reading, locale),
+    factor.penalty > 0 && tinted(factor.status === 'high' ? 'high' : 'elevated', penaltyFigure(factor.penalty, locale)),
+  ]);
+  const verdict = html`<p class="numeral">${number(health.score!)}</p>
+    <p class="lead">${tinted(LABEL_TONES[health.label], t(`health.${health.label}`))}</p>
+    ${note(scoreBasis(health, locale))}`;
+  return section(
+    t('pdf.scoreNow'),
+    html`<div class="score">
+      <div>${verdict}</div>
+      ${table([], factors)}
+    </div>`,
+  );
+}
+
+/** A section's title, which says so when the section shows only some of what there is. */
+function titleOf(
+  title: string,
+  choice: 'leading' | 'longest' | 'latest',
+  shown: unknown[],
+  all: unknown[],
+  { t, number }: Locale,
+) {
+  const counts = { shown: number(shown.length), total: number(all.length) };
+  return html`${title} ${shown.length < all.length && html`<small>${t(`pdf.${choice}`, counts)}</small>`}`;
+}
+
+function findings({ review, span }: RangeEvidence, locale: Locale) {
+  const shown = leadingFindings(review.findings, MOST.findings);
+  const rows = shown.map((finding) => {
+    const { title, severity, observed, when, basis } = describeFinding(finding, locale);
+    const tag = html`<span class="tag" style="background:${lightColors[finding.severity]}">${severity}</span>`;
+    return [
+      html`<b>${title}</b> ${tag}<br />${observed}`,
+      html`<p class="aside">${when}<br /><small>${basis}</small></p>`,
+    ];
+  });
+  const calm = describeCalm(review, locale);
+  return section(titleOf(locale.t('findings.title'), 'leading', shown, review.findings, locale), [
+    shown.length > 0 ? table([], rows) : html`<p><b>${calm.title}</b><br />${calm.hint}</p>`,
+    note(describeBasis(review, span.to - span.from, locale)),
+  ]);
+}
+
+function graphs({ histories, span }: RangeEvidence, locale: Locale) {
+  const figures = histories.map(({ metric, series, stats }) =>
+    figure(chartOf(metric, [series], locale), stats, { span, time: 'clock' }, locale),
+  );
+  return section(locale.t('pdf.graphs'), figures, 'new-page');
+}
+
+function heat({ heat }: RangeEvidence, locale: Locale) {
+  const { t, temperature, duration, quantity } = locale;
+  const length = (ms: number) => (ms === 0 ? quantity('minutes', 0) : duration(ms));
+  const times = facts(
+    heat.map(({ limitC, ms }) => [t('pdf.atLeast', { limit: temperature(limitC) }), ms === null ? null : length(ms)]),
+    locale,
+  );
+  return section(t('pdf.heat'), [times, note(t('pdf.heatNote'))]);
+}
+
+function wear(reading: Reading | null, locale: Locale) {
+  const { t, quantity, number } = locale;
+  const { batteryHealth = 'unknown', capacityMah = null, cycleCount = null } = reading ?? {};
+  const list = facts(
+    [
+      [t('metric.batteryHealth'), batteryHealth === 'unknown' ? null : t(`batteryHealth.${batteryHealth}`)],
+      [t('metric.capacity'), capacityMah === null ? null : quantity('milliampHours', capacityMah)],
+      [t('metric.cycleCount'), cycleCount === null ? null : number(cycleCount)],
+    ],
+    locale,
+  );
+  return section(t('pdf.wear'), list);
+}
+
+function drains({ drains }: RangeEvidence, locale: Locale) {
+  const { t } = locale;
+  const longest = new Set([...drains].sort((a, b) => b.to - b.from - (a.to - a.from)).slice(0, MOST.drains));
+  const shown = drains.filter((drain) => longest.has(drain));
+  const heads = [
+    t('pdf.when'),
+    t('pdf.length'),
+    t('metric.batteryLevel'),
+    t('pdf.rate'),
+    t('pdf.screenOn'),
+    t('pdf.peak'),
+  ];
+  const rows = shown.map((drain) => {
+    const { when, length, levels, rate, screenOn, peak } = describeDrain(drain, locale);
+    return [when, length, levels, rate && html`<b>${rate}</b>`, screenOn, peak];
+  });
+  return section(
+    titleOf(t('drains.title'), 'longest', shown, drains, locale),
+    shown.length > 0 ? table(heads, rows) : html`<p>${t('drains.none')}</p>`,
+  );
+}
+
+function alerts({ alerts }: RangeEvidence, locale: Locale) {
+  const { t, dateTime } = locale;
+  const shown = alerts.slice(0, MOST.alerts);
+  const rows = shown.map((alert) => {
+    const { title, value, threshold } = describeAlert(alert, locale);
+    return [dateTime(alert.firedAt), title, html`<b>${value}</b>`, t('alerts.thresholdWas', { threshold })];
+  });
+  return section(
+    titleOf(t('tabs.alerts'), 'latest', shown, alerts, locale),
+    shown.length > 0 ? table([], rows) : html`<p>${t('pdf.noAlerts')}</p>`,
+    'whole',
+  );
+}
+
+/** The PDF of a range of history. `reading` is the live one, or null if the sensors are not answering. */
+export function rangeReport(
+  evidence: RangeEvidence,
+  device: Device,
+  reading: Reading | null,
+  audience: Audience,
+): Printable {
+  const { locale } = audience;
+  const { t, fullDateTime, duration, quantity } = locale;
+  const { span, review } = evidence;
+  const lengthMs = span.to - span.from;
+  // Never "0 %" beside a line.
+  const coverage = quantity('percent', Math.max(1, (100 * review.coveredMs) / lengthMs));
+  const range = facts(
+    [
+      [t('history.range'), duration(lengthMs)],
+      [t('pdf.coverage'), `${coverage} (${countOfSamples(review.sampleCount, locale)})`],
+      ...timeFacts(audience),
+    ],
+    locale,
+  );
+  return printable(audience, t('pdf.title'), `${fullDateTime(span.from)} – ${fullDateTime(span.to)}`, [
+    columns(facts(deviceFacts(device, locale), locale), range),
+    score(reading, locale),
+    findings(evidence, locale),
+    graphs(evidence, locale),
+    columns(heat(evidence, locale), wear(reading, locale)),
+    drains(evidence, locale),
+    alerts(evidence, locale),
+  ]);
+}
