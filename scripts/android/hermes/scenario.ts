@@ -15,7 +15,7 @@ import { scoreHealth } from '@/health/score';
 import { METRICS } from '@/history/metrics';
 import { MinuteCollector } from '@/history/minute';
 import { saveSamples } from '@/history/samples';
-import { LANGUAGE_CODES } from '@/i18n/languages';
+import { LANGUAGE_CODES, type Language } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { parseCapture } from '@/readings/capture';
 import { Interpreter } from '@/readings/interpreter';
@@ -26,10 +26,14 @@ import { Importer } from '@/recordings/importer';
 import { getRecordings } from '@/recordings/storedRecordings';
 import { findThrottling } from '@/recordings/throttling';
 import { historyCsv } from '@/reports/historyCsv';
+import { paperFor } from '@/reports/paper';
+import { gatherEvidence } from '@/reports/rangeEvidence';
+import { rangeReport } from '@/reports/rangeReport';
 import { DAY, HOUR, MINUTE, type Span } from '@/time';
 import { askingStore } from './askingStore';
 import type { Input } from './input';
 
+const PRINTED: Language[] = ['en', 'ru', 'ar'];
 const TYPED = ['44,5', '٤٤٫٥', '４５℃', '111.2 °F', '1,000', '४०', 'hot', ''];
 
 async function interpret(text: string) {
@@ -92,12 +96,20 @@ export async function runScenario(input: Input) {
   const locales = LANGUAGE_CODES.map((language) =>
     createLocale({ language, tempUnit: language === 'en' ? 'F' : 'C', uses24HourClock: language !== 'en' }),
   );
+  const live = await interpret(input.capture);
   const store = askingStore(input.schemaSql);
   await saveSamples(store, week);
   const analyses = await importRecording(input, store);
+  const evidence = (await gatherEvidence(store, span))!;
+  const audienceOf = (locale: Locale) => ({ locale, paper: paperFor(null), timeZone: null, createdAt: span.to });
   return {
+    ...live,
     analyses,
-    ...(await interpret(input.capture)),
+    findings: evidence.review.findings,
+    drains: evidence.drains,
+    reports: locales
+      .filter(({ language }) => PRINTED.includes(language))
+      .map((locale) => rangeReport(evidence, live.device, live.readings.at(-1)!, audienceOf(locale)).html.split('<')),
     charts: [HOUR, 3 * DAY, 7 * DAY].map((ms) => chart(input, { from: span.to - ms, to: span.to }, locales[0]!)),
     wording: locales.map((locale) => wording(input, locale)),
     typedNumbers: TYPED.map((text) => parseField(fieldOf('temp_high', 'threshold'), text, 'C')),
