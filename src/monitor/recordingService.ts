@@ -4,7 +4,7 @@ import { crashReporter } from '@/crash/reporter';
 import { interpreterOf, parseLine, readHeader, UnreadableRecording, type Header } from '@/recordings/file';
 import { Importer } from '@/recordings/importer';
 import { INTERVAL_MS, MIN_FREE_BYTES, tidyName } from '@/recordings/limits';
-import { deleteRecording, isImported } from '@/recordings/storedRecordings';
+import { deleteRecording, isImported, renameRecording } from '@/recordings/storedRecordings';
 import { describeReading } from '@/recordings/wording';
 import { AlertService } from './alertService';
 import type { Core } from './core';
@@ -20,6 +20,9 @@ export class RecordingService implements Participant {
   /** The ids of files that no retry will open. */
   unreadable: string[] = [];
 
+  /** Changes once after each change to the stored recordings, however many writes that took. */
+  revision = 0;
+
   private queue: Promise<unknown> = Promise.resolve();
   /** The running recording's, so that each `sync` reads only what is new. */
   private importer?: Importer;
@@ -31,6 +34,7 @@ export class RecordingService implements Participant {
       running: observableRef,
       heardAt: observable,
       state: observable,
+      revision: observable,
       unreadable: observableRef,
     });
     this.recorder = core.hardware.recorder;
@@ -91,6 +95,10 @@ export class RecordingService implements Participant {
     });
   }
 
+  rename(id: string, name: string): Promise<void> {
+    return this.inTurn(() => renameRecording(this.core.store, id, name));
+  }
+
   delete(id: string): Promise<void> {
     return this.inTurn(async () => {
       const fileExists = (await this.recorder.listFiles()).includes(id);
@@ -104,7 +112,8 @@ export class RecordingService implements Participant {
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.queue.then(work);
+    const noteChanges = () => runInAction(() => (this.revision = this.core.store.revision('recordings')));
+    const done = this.queue.then(work).finally(noteChanges);
     this.queue = done.catch(() => {});
     return done;
   }

@@ -19,6 +19,12 @@ export const describeRecording = ({ startedAt, durationMs }: Recording, { dateTi
 /** A letter tells two recordings apart where their names are alike, or cut short. */
 export const sideName = ({ name }: Recording, side: number) => 'AB'.charAt(side) + SEPARATOR + name;
 
+export const VERDICT_COLORS = { reported: 'elevated', not_reported: 'normal', cannot_tell: 'muted' } as const;
+
+/** The mark on a recording's graphs. */
+export const firstReport = ({ throttledAfterMs: at }: Recording, { t }: Locale) =>
+  at === null ? null : { from: at, to: at, label: t('recordings.firstReport') };
+
 export function describeVerdict({ verdict, throttledAfterMs, stopped }: Recording, { t, duration }: Locale) {
   return {
     title: t(`recordings.verdict.${verdict}`),

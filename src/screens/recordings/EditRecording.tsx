@@ -2,18 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { RecordingService } from '@/monitor/recordingService';
 import { MAX_NAME_LENGTH, tidyName } from '@/recordings/limits';
-import { renameRecording } from '@/recordings/storedRecordings';
 import type { Recording } from '@/recordings/types';
 import { IconButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { useLocale } from '@/ui/useLocale';
-import { useCore, useService } from '../useCore';
+import { useService } from '../useCore';
 import { TaskDialog } from '../TaskDialog';
 
 /** The header's Rename and Delete. A running recording has to be stopped before it can be deleted. */
 export function EditRecording({ recording: { id, name, stopped } }: { recording: Recording }) {
   const { t } = useLocale();
-  const { store } = useCore();
   const service = useService(RecordingService);
   const [typed, setTyped] = useState<string | null>(null);
   const [deleting, setDeleting] = useState(false);
@@ -21,7 +19,7 @@ export function EditRecording({ recording: { id, name, stopped } }: { recording:
 
   async function rename() {
     if (newName === '') return;
-    await renameRecording(store, id, newName);
+    await service.rename(id, newName);
     setTyped(null);
   }
 

@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
+import { chartOf } from '@/history/metrics';
 import { spanOf, type Analysis } from '@/recordings/analysis';
-import { sideName } from '@/recordings/wording';
+import { firstReport, sideName } from '@/recordings/wording';
 import { Charts } from '@/ui/chart/Charts';
 import type { ChartSpec } from '@/ui/chart/types';
 import { Panel, Section } from '@/ui/Panel';
@@ -19,24 +20,19 @@ export const RecordingCharts = memo(function RecordingCharts({ analyses }: { ana
     const charts: ChartSpec[] = [];
     const missing: string[] = [];
     for (const { metric, stats } of analyses[0]!.tracks) {
-      const title = metric.title(locale);
       const tracks = analyses.map((one) => one.tracks.find((track) => track.metric.id === metric.id));
       if (tracks.every((track) => !track?.stats)) {
-        missing.push(title);
+        missing.push(metric.title(locale));
         continue;
       }
+      const series = tracks.map((track) => track?.series ?? NO_SERIES);
       charts.push({
-        title,
-        channel: metric.channel,
-        axis: metric.axis(locale),
-        format: (value) => metric.format(value, locale),
-        series: tracks.map((track) => track?.series ?? NO_SERIES),
+        ...chartOf(metric, series, locale),
         names: alone ? undefined : recordings.map(sideName),
         figures: alone && stats && !metric.levels ? <Figures metric={metric} stats={stats} /> : undefined,
       });
     }
-    const at = alone ? recordings[0]!.throttledAfterMs : null;
-    const highlight = at === null ? null : { from: at, to: at, label: locale.t('recordings.firstReport') };
+    const highlight = alone ? firstReport(recordings[0]!, locale) : null;
     return { charts, missing, highlight, span: spanOf(recordings) };
   }, [analyses, locale]);
 

@@ -57,7 +57,7 @@ export function RecordingScreen() {
           <FactRow key={label} label={label} value={value} />
         ))}
       </Panel>
-      <RecordingActions recording={recording} other={recordings.find((one) => one.id !== id && one.stopped)} />
+      <RecordingActions analysis={analysis} other={recordings.find((one) => one.id !== id && one.stopped)} />
       <Levels analysis={analysis} />
       <RecordingCharts analyses={analyses} />
     </Screen>

@@ -1,22 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import type { Recording } from '@/recordings/types';
-import { describeVerdict } from '@/recordings/wording';
+import { describeVerdict, VERDICT_COLORS } from '@/recordings/wording';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useLocale } from '@/ui/useLocale';
 
-const LOOKS = {
-  reported: { icon: 'fire', color: 'elevated' },
-  not_reported: { icon: 'check-circle', color: 'normal' },
-  cannot_tell: { icon: 'info', color: 'muted' },
-} as const;
+const ICONS = { reported: 'fire', not_reported: 'check-circle', cannot_tell: 'info' } as const;
 
 export function Verdict({ recording, large }: { recording: Recording; large?: boolean }) {
-  const { icon, color } = LOOKS[recording.verdict];
+  const color = VERDICT_COLORS[recording.verdict];
   return (
     <View style={[styles.verdict, large && styles.large]}>
-      <Icon name={icon} color={color} size={large ? 28 : 18} />
+      <Icon name={ICONS[recording.verdict]} color={color} size={large ? 28 : 18} />
       <Text testID="verdict" variant={large ? 'title' : 'tag'} color={color} style={styles.shrink}>
         {describeVerdict(recording, useLocale()).title}
       </Text>

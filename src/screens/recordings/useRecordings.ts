@@ -34,8 +34,7 @@ export function useRecordings(...ids: (string | undefined)[]): Loaded {
   const { state, runningId, revision, heardAt, resuming } = useLive((live) => ({
     state: service.state,
     runningId: service.running?.id,
-    // An import writes many times, and only its end matters.
-    revision: service.state === 'importing' ? 0 : store.revision('recordings'),
+    revision: service.revision,
     heardAt: service.running && ids.includes(service.running.id) ? service.heardAt : null,
     resuming: live.state === 'waiting',
   }));

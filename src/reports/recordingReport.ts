@@ -1,0 +1,44 @@
+import type { Printable } from '@/files/types';
+import { chartOf } from '@/history/metrics';
+import { spanOf, type Analysis } from '@/recordings/analysis';
+import {
+  batteryFacts,
+  describeVerdict,
+  firstReport,
+  levelFacts,
+  VERDICT_COLORS,
+  type Fact,
+} from '@/recordings/wording';
+import { figure } from './document/figure';
+import { html } from './document/html';
+import { columns, deviceFacts, facts, printable, section, timeFacts, tinted, type Audience } from './document/parts';
+
+/** The PDF of one recording: what its screen shows, and the device as it was then. */
+export function recordingReport(analysis: Analysis, audience: Audience): Printable {
+  const { locale } = audience;
+  const { t } = locale;
+  const { recording, tracks } = analysis;
+  const tableOf = (list: Fact[]) =>
+    facts(
+      list.map(({ label, values: [value = null] }) => [label, value]),
+      locale,
+    );
+  const { title, reason, ending } = describeVerdict(recording, locale);
+  const levels = levelFacts([analysis], locale);
+  const frame = { span: spanOf([recording]), time: 'elapsed', highlight: firstReport(recording, locale) } as const;
+  const figures = tracks.map(({ metric, series, stats }) =>
+    figure(chartOf(metric, [series], locale), stats, frame, locale),
+  );
+  return printable(audience, recording.name, locale.fullDateTime(recording.startedAt), [
+    columns(facts(deviceFacts(recording.device, locale), locale), facts(timeFacts(audience), locale)),
+    section(tinted(VERDICT_COLORS[recording.verdict], title), [
+      html`<p>${reason}</p>`,
+      ending !== null && html`<p>${ending}</p>`,
+    ]),
+    columns(
+      section(t('recordings.recording'), tableOf(batteryFacts([analysis], locale))),
+      levels.length > 0 && section(t('recordings.levels'), tableOf(levels)),
+    ),
+    section(t('recordings.graphs'), figures),
+  ]);
+}
