@@ -14,14 +14,16 @@ export function createDateFormats(tag: string, uses24HourClock: boolean | null |
   }
 
   const time = lazily(TIME);
+  const hourAlone = lazily({ ...clock, hour: 'numeric' });
   const dateTime = lazily({ ...DATE, ...TIME });
 
   return {
     time,
+    /** A full hour, as short as it is clear: "6 PM" or "18:00". */
+    hour: (at: number) => (time(new Date(at).setHours(22, 0)).includes('22') ? time(at) : hourAlone(at)),
     dateTime,
     date: lazily(DATE),
     weekday: lazily({ weekday: 'short' }),
-    weekdayTime: lazily({ weekday: 'short', ...TIME }),
     fullDateTime: lazily({ year: 'numeric', ...DATE, ...TIME }),
     /** "Jan 5, 23:10 – Jan 6, 06:50"; the date stands once when both ends share it. */
     span({ from, to }: Span) {

@@ -36,17 +36,27 @@ function elapsedLabels(span: Span, width: number): TimeLabels {
   };
 }
 
+function daySteps(span: Span, width: number, { weekday }: Locale) {
+  const names = Array.from({ length: 7 }, (_, day) => weekday(day * DAY));
+  return Math.min(stepsThatFit(width, names), Math.ceil((span.to - span.from) / DAY));
+}
+
 function clockLabels(span: Span, width: number, locale: Locale): TimeLabels {
+  const ticksFor = (format: Locale['time']) => {
+    // Midnight is named by its date, which needs room too.
+    const examples = ['00:00', format(new Date(span.to).setHours(22, 0))];
+    return clockTicks(span, stepsThatFit(width, examples));
+  };
   const inDays = span.to - span.from > 2 * DAY;
-  const examples = inDays
-    ? Array.from({ length: 7 }, (_, day) => locale.weekday(day * DAY))
-    : [locale.time(new Date(span.to).setHours(22, 0))];
+  const closest = inDays ? clockTicks(span, daySteps(span, width, locale)) : ticksFor(locale.hour);
+  // "6 PM" leaves room for twice the labels of "6:00 PM".
+  const inHours = inDays || closest.every(({ at }) => new Date(at).getMinutes() === 0);
   const dayLabel = inDays ? locale.weekday : locale.date;
-  const steps = Math.min(stepsThatFit(width, examples), inDays ? Math.ceil((span.to - span.from) / DAY) : Infinity);
+  const timeLabel = inHours ? locale.hour : locale.time;
   return {
-    ticks: clockTicks(span, steps).map(({ at, startsDay }) => ({
+    ticks: (inHours ? closest : ticksFor(locale.time)).map(({ at, startsDay }) => ({
       at,
-      label: (startsDay ? dayLabel : locale.time)(at),
+      label: (startsDay ? dayLabel : timeLabel)(at),
     })),
     describe: (point) => describeSpan(point, locale),
   };
