@@ -19,13 +19,9 @@ export const powerDraw: RecordedMetric = {
   read: ({ powerW }) => (powerW === null ? null : 0 - powerW),
 };
 
-/** In the order of their graphs. */
+/** In the order of their graphs: the verdict's evidence first. */
 export const recordedMetrics = (device: Device): RecordedMetric[] => [
-  { ...METRICS.cpu, read: (reading) => reading.cpuPercent },
-  ...clockMetrics(device).map((metric, index): RecordedMetric => {
-    const places = device.clusters[index]!.cores.map((core) => device.cores.indexOf(core));
-    return { ...metric, read: ({ coreMHz }) => meanOf(places.map((place) => coreMHz[place])) };
-  }),
+  { ...METRICS.thermal, read: (reading) => reading.thermalLevel },
   { ...METRICS.temperature, read: (reading) => reading.batteryTempC },
   {
     ...METRICS.temperature,
@@ -35,6 +31,10 @@ export const recordedMetrics = (device: Device): RecordedMetric[] => [
     axis: (locale) => ({ ...METRICS.temperature.axis(locale), bands: [] }),
     read: (reading) => reading.chipTempC,
   },
-  { ...METRICS.thermal, read: (reading) => reading.thermalLevel },
+  { ...METRICS.cpu, read: (reading) => reading.cpuPercent },
+  ...clockMetrics(device).map((metric, index): RecordedMetric => {
+    const places = device.clusters[index]!.cores.map((core) => device.cores.indexOf(core));
+    return { ...metric, read: ({ coreMHz }) => meanOf(places.map((place) => coreMHz[place])) };
+  }),
   powerDraw,
 ];
