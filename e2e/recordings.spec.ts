@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { aCapture, times } from './testing/captures';
 import { expect, test } from './testing/fixtures';
 import { visit } from './testing/page';
+import { printToPdf, squeezed, watchPrinting } from './testing/pdf';
 
 const THROTTLED = '/recordings/demo-highest-graphics';
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -94,6 +95,22 @@ test('the demo’s throttled recording: its verdict, one cursor on every graph, 
   expect(data).toHaveLength(481);
   expect(data.at(-1)).toMatchObject({ elapsed_s: '2400', thermal_status: 'severe', plugged: 'false' });
   expect(Number(data.at(-1)!.battery_power_W)).toBeLessThan(-2);
+});
+
+test('a recording prints as a PDF with its verdict on page one, and is listed', async ({ page, openApp }, info) => {
+  const printing = await watchPrinting(page);
+  const host = await openApp(['--demo'], THROTTLED);
+  await button(page, 'Export as PDF').click();
+  const { pages, ...pdf } = await printToPdf(page, await printing.document(), info.outputPath('recording.pdf'));
+  expect(pdf).toMatchObject({ split: [], images: 0, requests: [] });
+  expect(pages).toHaveLength(3);
+  for (const text of ['Racing game, highest graphics', 'Simulated phone', 'Throttling reported', 'Battery used']) {
+    expect(pages[0]).toContain(squeezed(text));
+  }
+  expect(pages.join().split(squeezed('First throttling report'))).toHaveLength(9);
+
+  await openApp(host, '/reports');
+  await expect(page.getByTestId('report')).toContainText('Racing game, highest graphics');
 });
 
 test('the demo’s two recordings compare; a deleted one stays deleted, in that browser', async ({
