@@ -63,7 +63,7 @@ test('a setting that cannot be stored says so', async () => {
 test('About gives the limitations and what is sent', async () => {
   await startApp({ url: '/settings' });
   await press('button', /About/);
-  for (const text of [/does not cool/, /English only/, /stack trace/, /sends nothing at all/]) {
+  for (const text of [/does not cool/, /machine-translated/, /stack trace/, /sends nothing at all/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
 import axe from 'axe-core';
+import { createLocale } from '@/i18n/locale';
 import { expect, test } from './testing/fixtures';
+import { layoutFaults } from './testing/layoutFaults';
 
 const ROUTES = [
   '',
@@ -12,55 +15,116 @@ const ROUTES = [
   'history',
   'alerts',
   'recordings',
-  'recordings/demo-highest-graphics',
-  'recordings/compare?a=demo-highest-graphics&b=demo-medium-graphics',
   'reports',
   'settings',
   'language',
   'about',
 ];
 
-// A tile is spoken as "CPU, 42 %, normal", which is not the order of its words on screen.
-const TILE_RULES = { 'label-content-name-mismatch': { enabled: false } };
+/** The longest words, the mirrored layout and the widest letters. */
+const LANGUAGES = process.env.LANGUAGES?.split(',') ?? ['de', 'ar', 'ja'];
 
-/** Text that runs out of its own box or off the screen, other than in a strip that scrolls sideways. */
-function clippedTexts() {
-  const scrollsSideways = (element) =>
-    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('div[dir="auto"], h1, h2')]
-    .filter((text) => text.checkVisibility({ visibilityProperty: true }) && !text.closest('[aria-hidden="true"]'))
-    .filter((text) => {
-      const { left, right } = text.getBoundingClientRect();
-      const offScreen = (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
-      return offScreen || text.scrollWidth > text.clientWidth + 1;
-    })
-    .map((text) => text.textContent);
+const LABEL_IN_NAME = 'label-content-name-mismatch';
+const TILES = '[data-testid^="tile-"], [data-testid="health-card"]';
+
+/**
+ * WCAG 2.5.3 asks that a control's spoken name hold its visible label. axe takes all that a tile shows for its label,
+ * in the order shown, while a tile is spoken as "CPU, 42 %, normal". So tiles are held to the rule here, by their title.
+ */
+async function expectTitlesSpoken(page: Page) {
+  const tiles = await page.locator(TILES).all();
+  expect(tiles).toHaveLength(6);
+  for (const tile of tiles) {
+    const title = (await tile.innerText()).split('\n').find((line) => /\p{L}/u.test(line));
+    await expect.soft(tile).toHaveAccessibleName(new RegExp(title, 'i'));
+  }
 }
 
-for (const locale of ['de', 'ar', 'ja']) {
-  test.describe(() => {
-    test.use({ locale, viewport: { width: 320, height: 640 }, colorScheme: locale === 'de' ? 'dark' : 'light' });
+async function scan(page: Page, name: string) {
+  await expect(page.getByRole('progressbar').and(page.locator(':has(svg)')).filter({ visible: true })).toHaveCount(0);
+  await page.waitForTimeout(500);
+  await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async ([rule, tiles]) =>
+      (await window.axe.run()).violations.flatMap(({ id, nodes }) =>
+        nodes
+          .filter(({ target }) => id !== rule || !document.querySelector(target[0]).matches(tiles))
+          .map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      ),
+    [LABEL_IN_NAME, TILES],
+  );
+  expect.soft([...violations, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
+}
 
-    test(`in ${locale} at 320 px, every screen passes axe and clips no text`, async ({ page, openApp }) => {
-      test.slow();
+for (const language of LANGUAGES) {
+  test.describe(`in ${language} at 320 px, axe finds nothing and no text is clipped`, () => {
+    const { t } = createLocale({ language, tempUnit: 'C' });
+    test.use({
+      locale: language,
+      viewport: { width: 320, height: 640 },
+      colorScheme: language === 'de' ? 'dark' : 'light',
+    });
+    test.slow();
+
+    test('on any screen', async ({ page, openApp }) => {
       const host = await openApp(['--demo']);
-      await expect(page.locator('html')).toHaveAttribute('lang', locale);
+      await expect(page.locator('html')).toHaveAttribute('lang', language);
+      await expect(page.locator('html')).toHaveAttribute('dir', language === 'ar' ? 'rtl' : 'ltr');
+      await expectTitlesSpoken(page);
       for (const route of ROUTES) {
         await openApp(host, `/${route}`);
-        await page.waitForTimeout(500);
-        await page.evaluate(axe.source);
-        const { violations } = await page.evaluate(
-          (rules) => window.axe.run({ rules }),
-          route === '' ? TILE_RULES : {},
-        );
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-            `/${route}`,
-          )
-          .toEqual([]);
-        expect.soft(await page.evaluate(clippedTexts), `/${route}`).toEqual([]);
+        await scan(page, `/${route}`);
       }
+    });
+
+    test('at first launch, in dialogs, in a recording or under a banner', async ({ page, context, startHost }) => {
+      const press = (key, role = 'button') => page.getByRole(role, { name: t(key), exact: true }).click();
+      async function scanDialog(name) {
+        await expect(page.getByRole('dialog')).toBeVisible();
+        await scan(page, name);
+        await page.keyboard.press('Escape');
+      }
+
+      const { url } = await startHost('--demo');
+      await page.goto(url);
+      await page.getByTestId('onboarding-continue').waitFor();
+      await scan(page, 'first launch');
+      await press('settings.continue');
+
+      await page.getByTestId('tab-history').click();
+      await press('history.clear');
+      await scanDialog('clear history');
+
+      await page.getByTestId('tab-alerts').click();
+      await press('alerts.rules', 'radio');
+      await scan(page, 'rules');
+      await page.getByTestId('rule-temp_high-edit').click();
+      await page.getByTestId('field-threshold').fill('1,000');
+      await press('common.save');
+      await scanDialog('rule editor');
+      await scanDialog('discard');
+
+      await page.goto(`${url}/recordings`);
+      await press('recordings.record');
+      await scanDialog('start a recording');
+      await page.getByTestId('recording').first().click();
+      await scan(page, 'recording');
+      await press('recordings.compare');
+      await scan(page, 'comparison');
+      await page.getByTestId('side-a').click();
+      await scanDialog('choose a recording');
+
+      await page.goto(`${url}/reports`);
+      await press('reports.createPdf');
+      await page.getByTestId('report').waitFor();
+      await scan(page, 'past reports');
+      await page.getByTestId('report').getByRole('button').last().click();
+      await scanDialog('delete a report');
+
+      const second = await context.newPage();
+      await second.goto(url);
+      await second.getByTestId('storage-problem').waitFor();
+      await scan(second, 'storage problem');
     });
   });
 }

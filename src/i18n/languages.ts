@@ -10,17 +10,17 @@ interface LanguageFacts {
 
 export const LANGUAGES = {
   en: { name: 'English', latin: true, load: () => require('./locales/en').en },
-  es: { name: 'Español', latin: true, load: () => require('./locales/en').en },
-  'pt-BR': { name: 'Português (Brasil)', latin: true, load: () => require('./locales/en').en },
-  fr: { name: 'Français', latin: true, load: () => require('./locales/en').en },
-  de: { name: 'Deutsch', latin: true, load: () => require('./locales/en').en },
-  it: { name: 'Italiano', latin: true, load: () => require('./locales/en').en },
-  ru: { name: 'Русский', latin: false, load: () => require('./locales/en').en },
-  tr: { name: 'Türkçe', latin: true, load: () => require('./locales/en').en },
-  id: { name: 'Bahasa Indonesia', latin: true, load: () => require('./locales/en').en },
-  hi: { name: 'हिन्दी', latin: false, load: () => require('./locales/en').en },
-  ja: { name: '日本語', latin: false, load: () => require('./locales/en').en },
-  ar: { name: 'العربية', latin: false, load: () => require('./locales/en').en },
+  es: { name: 'Español', latin: true, load: () => require('./locales/es').messages },
+  'pt-BR': { name: 'Português (Brasil)', latin: true, load: () => require('./locales/pt-BR').messages },
+  fr: { name: 'Français', latin: true, load: () => require('./locales/fr').messages },
+  de: { name: 'Deutsch', latin: true, load: () => require('./locales/de').messages },
+  it: { name: 'Italiano', latin: true, load: () => require('./locales/it').messages },
+  ru: { name: 'Русский', latin: false, load: () => require('./locales/ru').messages },
+  tr: { name: 'Türkçe', latin: true, load: () => require('./locales/tr').messages },
+  id: { name: 'Bahasa Indonesia', latin: true, load: () => require('./locales/id').messages },
+  hi: { name: 'हिन्दी', latin: false, load: () => require('./locales/hi').messages },
+  ja: { name: '日本語', latin: false, load: () => require('./locales/ja').messages },
+  ar: { name: 'العربية', latin: false, load: () => require('./locales/ar').messages },
 } satisfies Record<string, LanguageFacts>;
 
 export type Language = keyof typeof LANGUAGES;

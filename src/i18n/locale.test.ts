@@ -69,6 +69,24 @@ test.each(['ar-SA', 'en-TH', 'en-IR'])(
   },
 );
 
+test('a figure keeps its sign, its unit and its ≈ in order within Arabic', () => {
+  const { quantity, percent, approximately } = createLocale({ language: 'ar', tempUnit: 'C' });
+  const isolated = (text) => /^\u200f\u2066(.*)\u2069$/.exec(text)[1].replace(/\p{Cf}/gu, '');
+  expect([quantity('milliamps', -450), approximately(percent(42), true)].map(isolated)).toEqual([
+    '-450\u00a0mA',
+    '≈42%',
+  ]);
+});
+
+test('plurals follow the language', () => {
+  const penalties = (language, counts) => {
+    const { t } = createLocale({ language, tempUnit: 'C' });
+    return counts.map((count) => t('health.penalty', { count }));
+  };
+  expect(penalties('ru', [21, 3, 15])).toEqual(['21 балл штрафа', '3 балла штрафа', '15 баллов штрафа']);
+  expect(penalties('ar', [2, 10, 25])).toEqual(['نقطتان مخصومتان', '\u200f10 نقاط مخصومة', '\u200f25 نقطة مخصومة']);
+});
+
 test('times follow the phone’s 24-hour setting', () => {
   const at = new Date(2027, 0, 5, 23, 10).getTime();
   const timeOn = (uses24HourClock) => createLocale({ language: 'en', tempUnit: 'C', uses24HourClock }).time(at);

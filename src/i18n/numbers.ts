@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { DAY, HOUR, MINUTE, SECOND } from '@/time';
 import { leftToRight } from './bidi';
+import type { symbols } from './locales/symbols';
 import { fromCelsius, type TempUnit } from './temperature';
 
 // Where a status changes. Rounding never lifts a value onto one, so that a number agrees with its colour.
@@ -30,7 +31,7 @@ export function createNumberFormats(t: TFunction, tag: string, tempUnit: TempUni
     return format.format(roundsToZero ? 0 : value);
   }
 
-  type Unit = keyof (typeof import('./locales/en/common'))['units'];
+  type Unit = keyof typeof symbols;
   /** No line breaks between a number and its unit. */
   const withUnit = (unit: Unit, value: string) => t(`units.${unit}`, { value }).replaceAll(' ', NO_BREAK_SPACE);
   const quantity = (unit: Unit, value: number, digits = 0) => withUnit(unit, number(value, digits));

@@ -10,7 +10,7 @@ const LIMITS = [
   'common.disclaimer',
   'settings.limitReadings',
   'settings.limitBackground',
-  'settings.englishOnly',
+  'settings.machineTranslated',
 ] as const;
 
 export function AboutScreen() {

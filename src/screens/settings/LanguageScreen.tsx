@@ -27,7 +27,7 @@ export function LanguageScreen() {
           ))}
         </Panel>
       </View>
-      <Note>{t('settings.englishOnly')}</Note>
+      <Note>{t('settings.machineTranslated')}</Note>
     </Screen>
   );
 }

@@ -13,24 +13,7 @@ export const common = {
     'Figures are approximate and depend on the hardware, sensors and system version. This app takes no action on the device and does not replace professional diagnostics.',
 } as const;
 
-export const units = {
-  percent: '{{value}} %',
-  celsius: '{{value}} °C',
-  fahrenheit: '{{value}} °F',
-  gigabytes: '{{value}} GB',
-  megabytes: '{{value}} MB',
-  kilobytes: '{{value}} kB',
-  megahertz: '{{value}} MHz',
-  volts: '{{value}} V',
-  milliamps: '{{value}} mA',
-  milliampHours: '{{value}} mAh',
-  watts: '{{value}} W',
-  percentPerHour: '{{value}} %/h',
-  seconds: '{{value}} s',
-  minutes: '{{value}} min',
-  hours: '{{value}} h',
-  days: '{{value}} d',
-} as const;
+export { symbols as units } from '../symbols';
 
 export const metric = {
   cpu: 'CPU',

@@ -25,7 +25,7 @@ export const health = {
   good: 'Good',
   fair: 'Fair',
   attention: 'Needs attention',
-  basis: 'Metrics measured: {{measured}} of {{total}}',
+  basis: '{{measured}} of {{total}} measured',
   noScore: 'Nothing could be measured, so there is no score.',
   factors: 'What the score rests on',
   penalty_one: '{{count}} point off',

@@ -15,7 +15,7 @@ export const settings = {
   tempUnit: 'Temperature unit',
   language: 'Language',
   followPhone: 'Follow the phone',
-  englishOnly: 'Messages are in English only. A language sets numbers, dates and layout direction.',
+  machineTranslated: 'Languages other than English are machine-translated and may contain mistakes.',
   notSaved: 'This setting could not be saved. It lasts until the app closes.',
   about: 'About',
   aboutDetail: 'Limitations, and what is sent',
