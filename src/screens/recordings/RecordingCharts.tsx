@@ -29,7 +29,7 @@ export const RecordingCharts = memo(function RecordingCharts({ analyses }: { ana
       charts.push({
         ...chartOf(metric, series, locale),
         names: alone ? undefined : recordings.map(sideName),
-        figures: alone && stats && !metric.levels ? <Figures metric={metric} stats={stats} /> : undefined,
+        figures: alone && stats ? <Figures metric={metric} stats={stats} /> : undefined,
       });
     }
     const highlight = alone ? firstReport(recordings[0]!, locale) : null;
