@@ -29,6 +29,7 @@ import { historyCsv } from '@/reports/historyCsv';
 import { paperFor } from '@/reports/paper';
 import { gatherEvidence } from '@/reports/rangeEvidence';
 import { rangeReport } from '@/reports/rangeReport';
+import { recordingReport } from '@/reports/recordingReport';
 import { DAY, HOUR, MINUTE, type Span } from '@/time';
 import { askingStore } from './askingStore';
 import type { Input } from './input';
@@ -110,6 +111,7 @@ export async function runScenario(input: Input) {
     reports: locales
       .filter(({ language }) => PRINTED.includes(language))
       .map((locale) => rangeReport(evidence, live.device, live.readings.at(-1)!, audienceOf(locale)).html.split('<')),
+    recordingReport: recordingReport(analyses[0]!, audienceOf(locales[0]!)).html.split('<'),
     charts: [HOUR, 3 * DAY, 7 * DAY].map((ms) => chart(input, { from: span.to - ms, to: span.to }, locales[0]!)),
     wording: locales.map((locale) => wording(input, locale)),
     typedNumbers: TYPED.map((text) => parseField(fieldOf('temp_high', 'threshold'), text, 'C')),
