@@ -1,0 +1,33 @@
+import { storeEvents } from '@/alerts/testing/storeEvents';
+import { aStore } from '@/database/testing/aStore';
+import { saveSamples } from '@/history/samples';
+import { aBackgroundSample, SAMPLE_TIME, someMinutes } from '@/history/testing/aSample';
+import { HOUR, MINUTE } from '@/time';
+import { gatherEvidence } from './rangeEvidence';
+
+const LAST_HOUR = { from: SAMPLE_TIME - HOUR, to: SAMPLE_TIME };
+
+async function evidenceOf(samples, store = aStore()) {
+  await saveSamples(store, samples);
+  return gatherEvidence(store, LAST_HOUR);
+}
+
+test('time spent hot counts 40 and 45 °C themselves, and nothing from before the range', async () => {
+  const early = aBackgroundSample({ takenAt: LAST_HOUR.from + 5 * MINUTE, batteryTempC: 41 });
+  const minutes = someMinutes(4, SAMPLE_TIME, (index) => ({ batteryTempC: [39.9, 40, 44.9, 45][index] }));
+  expect((await evidenceOf([early, ...minutes])).heat).toEqual([
+    { limitC: 40, ms: 8 * MINUTE },
+    { limitC: 45, ms: MINUTE },
+  ]);
+});
+
+test('without a temperature, time spent hot is unknown and not zero', async () => {
+  const { heat } = await evidenceOf(someMinutes(2, SAMPLE_TIME, () => ({ batteryTempC: null })));
+  expect(heat.map(({ ms }) => ms)).toEqual([null, null]);
+});
+
+test('it has the alerts of its range only', async () => {
+  const store = aStore();
+  await storeEvents(store, 12, SAMPLE_TIME - MINUTE);
+  expect((await evidenceOf(someMinutes(2), store)).alerts).toHaveLength(4);
+});
