@@ -24,7 +24,9 @@ test('a fresh install has too little data to tell', async () => {
 test('a quiet day says so, and what that rests on', async () => {
   await startWith(someMinutes(8 * 60, NOW, () => ({ thermalStatus: 'unknown' })));
   expect(screen.getByText('All quiet')).toBeOnTheScreen();
-  expect(screen.getByText(/^Measured: 8 h of 24 h \(480 samples\)\. Throttling was not checked/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^History covers 8 h of 24 h \(480 samples\)\. Throttling was not checked/),
+  ).toBeOnTheScreen();
 });
 
 test('a hot spell two days ago shows in the week, and opens its graph at that time', async () => {

@@ -49,8 +49,8 @@ test.describe('in Berlin', () => {
   test('a week: page one has what a technician needs, and the rest follows', async ({ report }) => {
     const { pages, size } = await report(2);
     expect(size).toEqual(LETTER);
-    expectText(pages[0], 'Device report', 'Manufacturer', 'Range 7 d', 'Measured', 'Europe/Berlin (UTC+0');
-    expectText(pages[0], 'Health score', 'Hot spell', 'Throttling reported', 'High load with the screen off');
+    expectText(pages[0], 'Device report', 'Manufacturer', 'Range 7 d', 'Coverage', 'Europe/Berlin (UTC+0');
+    expectText(pages[0], 'Health score', 'Hot spell', 'Throttling reported', 'Storage filling up', 'not real readings');
     const rest = pages.slice(1).join('');
     expectText(rest, 'Battery temperature Min', 'CPU usage Min', 'Average', 'Battery at 45 °C or more', 'Battery wear');
     expectText(rest, 'Battery drain', '%/h', 'High temperature', 'does not replace professional diagnostics');
@@ -66,10 +66,12 @@ for (const [locale, language] of [
 
     test(`a week in ${language}, on A4`, async ({ report }) => {
       const { pages, size } = await report(2, language);
-      const { t } = createLocale({ language, tempUnit: 'C' });
+      const { t, rtl } = createLocale({ language, tempUnit: 'C' });
       expect(size).toEqual(A4);
-      expectText(pages[0], t('pdf.title'), t('findings.title'));
-      expectText(pages.slice(1).join(''), t('pdf.graphs'), t('drains.title'));
+      // A PDF holds its letters from left to right.
+      const printed = (key) => (rtl ? t(key).split('').reverse().join('') : t(key));
+      expectText(pages[0], printed('pdf.title'), printed('findings.title'));
+      expectText(pages.slice(1).join(''), printed('pdf.graphs'), printed('pdf.wear'));
       expect(pages.join('')).not.toMatch(/Findings|Battery|samples|\0/);
     });
   });

@@ -8,6 +8,7 @@ import { rangeReport } from '@/reports/rangeReport';
 import { HOUR } from '@/time';
 import type { Core } from './core';
 import { LiveStore } from './liveStore';
+import { sourceNotice } from './sourceNotice';
 
 /** Makes PDFs in the owner's language, unit and paper size, and keeps them. */
 export class ReportService {
@@ -18,9 +19,10 @@ export class ReportService {
   }
 
   create(title: string | null, lengthMs: number, write: (audience: Audience) => Printable): Promise<Report> {
-    const { locale, habits, clock } = this.core;
+    const { locale, habits, clock, source } = this.core;
     const createdAt = clock.now();
-    const audience = { locale, paper: paperFor(habits.regionCode), timeZone: habits.timeZone, createdAt };
+    const paper = paperFor(habits.regionCode);
+    const audience = { locale, paper, timeZone: habits.timeZone, createdAt, notice: sourceNotice(source, locale) };
     return this.library.add({ title, createdAt, rangeHours: lengthMs / HOUR }, write(audience));
   }
 

@@ -26,7 +26,7 @@ import {
 import type { RangeEvidence } from './rangeEvidence';
 
 /** What keeps the findings on page one, and any week within four pages. */
-const MOST = { findings: 6, drains: 14, alerts: 10 };
+const MOST = { findings: 7, drains: 14, alerts: 10 };
 
 function score(reading: Reading | null, locale: Locale) {
   const { t, number } = locale;

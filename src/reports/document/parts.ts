@@ -11,6 +11,8 @@ export interface Audience {
   paper: Paper;
   timeZone: string | null;
   createdAt: number;
+  /** Set when the readings are a demo's or a replay's. */
+  notice?: string;
 }
 
 /** Null reads "Not available". */
@@ -95,7 +97,7 @@ export function timeFacts({ locale: { t, fullDateTime }, timeZone, createdAt }: 
 }
 
 /** The whole document. Its policy lets it load and run nothing. */
-export function printable({ locale, paper }: Audience, title: string, lead: Content, body: Content): Printable {
+export function printable({ locale, paper, notice }: Audience, title: string, lead: Content, body: Content): Printable {
   const { t, language, rtl } = locale;
   const { markup } = html`<!doctype html>
     <html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
@@ -109,7 +111,7 @@ export function printable({ locale, paper }: Audience, title: string, lead: Cont
       </head>
       <body>
         <header>
-          <p class="muted">${t('common.appName')}</p>
+          <p class="muted">${t('common.appName')}${notice ? ` · ${notice}` : null}</p>
           <h1>${isolated(title)}</h1>
           <p class="lead">${lead}</p>
         </header>

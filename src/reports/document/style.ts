@@ -29,10 +29,11 @@ th + th, th + td, td + td { padding-inline-start: 14px }
 thead th { font-size: 11px; vertical-align: bottom }
 .facts td { text-align: end; font-weight: 600; overflow-wrap: anywhere }
 .aside { text-align: end; white-space: nowrap }
-.tag { padding: 0 7px; border-radius: 5px; font-size: 11px; font-weight: 600; color: ${colors.onFill}; display: inline-block }
+.tag { margin-inline-start: 4px; padding: 0 7px; border-radius: 5px; font-size: 11px; font-weight: 600; color: ${colors.onFill}; display: inline-block }
 .score { display: grid; grid-template-columns: 150px 1fr; column-gap: 16px; align-items: center }
 .numeral { font-size: 52px; line-height: 56px; font-weight: 700 }
-figure { margin-top: 10px }
+figure { margin-top: 14px }
+h2 + figure { margin-top: 0 }
 figcaption { display: flex; align-items: baseline }
 figcaption h3 { flex: 1 }
 figcaption span { margin-inline-start: 18px }

@@ -1,11 +1,10 @@
+import { sourceNotice } from '@/monitor/sourceNotice';
 import { Banner } from '@/ui/Banner';
 import { useLocale } from '@/ui/useLocale';
 import { useCore } from '../useCore';
 
 export function SourceBanner() {
-  const { kind, label = '' } = useCore().source;
-  const { t } = useLocale();
-  if (kind === 'demo') return <Banner strip testID="source-banner" icon="flask" text={t('shell.demo')} />;
-  if (kind !== 'replay') return null;
-  return <Banner strip testID="source-banner" icon="play" text={t('shell.replay', { name: label })} />;
+  const { source } = useCore();
+  const text = sourceNotice(source, useLocale());
+  return text && <Banner strip testID="source-banner" icon={source.kind === 'demo' ? 'flask' : 'play'} text={text} />;
 }

@@ -22,7 +22,7 @@ export const findings = {
   storageLeft: '{{share}} is free.',
   samples_one: '{{total}} sample',
   samples_other: '{{total}} samples',
-  basis: 'Measured: {{covered}} of {{range}} ({{samples}}).',
+  basis: 'History covers {{covered}} of {{range}} ({{samples}}).',
   quiet: 'All quiet',
   quietHint: 'Nothing unusual showed in what was measured.',
   tooLittle: 'Too little data to tell',
