@@ -14,7 +14,7 @@ import { html, type Html } from './html';
 import { tinted } from './parts';
 import { BODY_WIDTH } from './style';
 
-const HEIGHT = 126;
+const HEIGHT = 132;
 /** From the middle of a label to its baseline. */
 const BASELINE = 3.5;
 
