@@ -9,7 +9,7 @@ import type { TempUnit } from './temperature';
 // These regions have a calendar of their own, which Hermes on Android uses even when asked for the Gregorian.
 const OTHER_CALENDARS = /-(SA|TH|IR|AF)(-|$)/;
 
-export interface LocaleChoice {
+interface LocaleChoice {
   language: Language;
   tempUnit: TempUnit;
   /** The phone's BCP 47 tags, most wanted first. One in the same language lends its region's habits. */

@@ -28,7 +28,7 @@ export function Panel({ children, padded, style, testID }: PanelProps) {
   );
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

@@ -2,7 +2,6 @@ export const common = {
   appName: 'Phone Performance Monitor',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   delete: 'Delete',
   retry: 'Try again',
   save: 'Save',
