@@ -1,15 +1,18 @@
 /**
- * Runs in the page. Gives each text that runs out of its box or off the screen, other than in a strip that scrolls
- * sideways, and each word that is split over two lines for want of room.
+ * Runs in the page. Gives each text that runs out of its box or is cut off by one around it, other than in a strip that
+ * scrolls sideways, and each word that is split over two lines for want of room.
  */
 export function layoutFaults(): string[] {
-  const scrollsSideways = (element: Element | null): boolean =>
-    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-
   function isClipped(text: Element) {
     const { left, right } = text.getBoundingClientRect();
-    const offScreen = (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
-    return offScreen || text.scrollWidth > text.clientWidth + 1;
+    for (let frame = text.parentElement; frame; frame = frame.parentElement) {
+      const { overflowX } = getComputedStyle(frame);
+      if (overflowX === 'auto') break;
+      const box = frame.getBoundingClientRect();
+      const cuts = overflowX === 'hidden' || frame === document.body;
+      if (cuts && (left < box.left - 1 || right > box.right + 1)) return true;
+    }
+    return text.scrollWidth > text.clientWidth + 1;
   }
 
   function splitWords(node: ChildNode) {

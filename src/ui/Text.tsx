@@ -18,6 +18,8 @@ export function textStyle(variant: TextVariant, { language, rtl }: Pick<Locale, 
     ...uiPlatform.textSize(size, ownFace ? line : Math.round(line * 1.1), growth),
     ...(ownFace ? { fontFamily: uiPlatform.fontFamily(face) } : { fontWeight: face === 'plain' ? '400' : '600' }),
     fontVariant: ['tabular-nums'],
+    // In a row, a browser would let a long word overflow where Android wraps it.
+    minWidth: 0,
     // Text keeps to the start side even when it is a Latin name in Arabic. Android mirrors 'left' itself.
     textAlign: rtl && Platform.OS === 'web' ? 'right' : 'left',
   };

@@ -76,9 +76,17 @@ export function RecorderPanel({ onOpenList }: { onOpenList?(): void }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, justifyContent: 'center', paddingStart: space.l, paddingEnd: space.s, paddingVertical: space.m },
+  // With large text the button moves below the words.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  words: {
+    flexGrow: 1,
+    flexBasis: 144,
+    justifyContent: 'center',
+    paddingStart: space.l,
+    paddingEnd: space.s,
+    paddingVertical: space.m,
+  },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1 },
-  button: { maxWidth: '50%', marginEnd: space.m, marginVertical: space.m },
+  button: { marginEnd: space.m, marginVertical: space.m },
 });
