@@ -61,27 +61,45 @@ export function valuesOf(sample: WeighedSample): SqlValue[] {
   return [...plain, packClocks(sample.coreMHz), thermalLevel, sample.takenAt.toString(36), 'created'];
 }
 
-export const SELECT_COLUMNS = [
-  ...PLAIN_FIELDS.map((field) => `${columnNameOf(field)} as ${field}`),
-  'core_mhz as coreMHz',
-  'thermal_level as thermalStatus',
-].join(', ');
+/** SQLite's JSON keeps 15 digits, which could lift a value over a band's edge. `quote` keeps them all. */
+const exactly = (column: string) => `iif(typeof(${column}) = 'real', json(quote(${column})), ${column})`;
 
-type Flag = 'cpuApproximate' | 'charging' | 'lowMemory' | 'screenOn';
+/** SQL for a sample as a JSON array, in the order of `INSERT_COLUMNS`. */
+export const ROW_AS_JSON = `json_array(${PLAIN_FIELDS.map(columnNameOf).map(exactly).join()}, core_mhz, thermal_level)`;
 
-export type SampleRow = Omit<WeighedSample, Flag | 'coreMHz' | 'thermalStatus'> &
-  Record<Flag | 'thermalStatus', number | null> & { coreMHz: string };
+export type SampleRow = (string | number | null)[];
 
-const flagOf = (value: number | null) => (value === null ? null : value === 1);
+const flagOf = (value: unknown) => (value === null ? null : value === 1);
 
+/** A literal, since objects that grow field by field are slow to read. */
 export function sampleOf(row: SampleRow): WeighedSample {
+  let at = 0;
   return {
-    ...row,
-    cpuApproximate: row.cpuApproximate === 1,
-    charging: row.charging === 1,
-    lowMemory: flagOf(row.lowMemory),
-    screenOn: flagOf(row.screenOn),
-    coreMHz: unpackClocks(row.coreMHz),
-    thermalStatus: THERMAL_LEVELS[row.thermalStatus ?? -1] ?? 'unknown',
-  };
+    takenAt: row[at++],
+    weightMs: row[at++],
+    joinedMs: row[at++],
+    coversMs: row[at++],
+    intervalMs: row[at++],
+    origin: row[at++],
+    cpuPercent: row[at++],
+    cpuPeakPercent: row[at++],
+    cpuApproximate: row[at++] === 1,
+    ramUsedBytes: row[at++],
+    ramPeakBytes: row[at++],
+    ramTotalBytes: row[at++],
+    lowMemory: flagOf(row[at++]),
+    storageFreeBytes: row[at++],
+    storageTotalBytes: row[at++],
+    batteryPercent: row[at++],
+    batteryTempC: row[at++],
+    batteryPeakTempC: row[at++],
+    charging: row[at++] === 1,
+    plug: row[at++],
+    batteryHealth: row[at++],
+    voltageV: row[at++],
+    currentMa: row[at++],
+    screenOn: flagOf(row[at++]),
+    coreMHz: unpackClocks(row[at++] as string),
+    thermalStatus: THERMAL_LEVELS[(row[at] as number | null) ?? -1] ?? 'unknown',
+  } satisfies Record<keyof WeighedSample, unknown> as WeighedSample;
 }

@@ -105,3 +105,13 @@ test('clearing history keeps alerts', async () => {
   expect(await countSamples(store)).toBe(0);
   expect(await store.query('select 1 from alert_events')).toHaveLength(1);
 });
+
+test('no digit of a value is lost on the way out, so none crosses the edge of a band', async () => {
+  const values = [44.99999999999999, 89.99999999999999, 0.1 + 0.2, 1e-7, -1234.5678901234567];
+  const store = aStore();
+  await saveSamples(
+    store,
+    someMinutes(values.length, T, (index) => ({ batteryTempC: values[index] })),
+  );
+  expect((await getSamples(store, ALL)).map(({ batteryTempC }) => batteryTempC)).toEqual(values);
+});

@@ -3,7 +3,7 @@ import type { Store } from '@/database/store';
 import type { Span } from '@/time';
 import { mergeSamples, type StoredTiming } from './merge';
 import type { Sample } from './sample';
-import { INSERT_COLUMNS, SELECT_COLUMNS, sampleOf, valuesOf, type SampleRow } from './sampleRow';
+import { INSERT_COLUMNS, ROW_AS_JSON, sampleOf, valuesOf, type SampleRow } from './sampleRow';
 import type { WeighedSample } from './weights';
 
 // Each statement is a trip to another thread; this many rows stay well under SQLite's 32,766 parameters.
@@ -55,13 +55,14 @@ export function saveSamples(store: Store, samples: Sample[]): Promise<number> {
   return store.write('save samples', (session) => insertSamples(session, samples));
 }
 
-/** Oldest first. */
+/** Oldest first. They leave SQLite as one text, not value by value. */
 export async function getSamples(store: Store, { from, to }: Span): Promise<WeighedSample[]> {
-  const rows = await store.query<SampleRow>(
-    `select ${SELECT_COLUMNS} from samples where taken_at between ? and ? order by taken_at`,
+  const [found] = await store.query<{ rows: string }>(
+    `select json_group_array(${ROW_AS_JSON}) as rows
+     from (select * from samples where taken_at between ? and ? order by taken_at)`,
     [from, to],
   );
-  return rows.map(sampleOf);
+  return (JSON.parse(found!.rows) as SampleRow[]).map(sampleOf);
 }
 
 const ALL_TIME: Span = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_INTEGER };
