@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parseCapture, CaptureError } from './capture';
-import { Interpreter, parseCalibration } from './interpreter';
+import { parseCalibration } from './calibration';
+import { Interpreter } from './interpreter';
 import * as paths from './paths';
 import { surveyDevice } from './survey';
 import { Kernel } from './testing/kernel';

@@ -10,8 +10,6 @@ import { findSensors, getThermalStatus, readZones, type Sensor } from './thermal
 import type { Device, ReadFile, Reading, Survey } from './types';
 import { percentOf, within } from './values';
 
-export { parseCalibration, type Calibration };
-
 /** Android's scale ends a little above 1, at shutdown. */
 const MAX_HEADROOM = 3;
 
