@@ -24,7 +24,7 @@ export async function watchPrinting(page: Page) {
   };
 }
 
-export interface PrintedPdf {
+interface PrintedPdf {
   /** In points. */
   size: number[];
   /** Each page's text, with all white space and direction marks taken out. */

@@ -12,7 +12,7 @@ const MS_PER_JIFFY = 10;
  * Node's processor times as the files that Linux would have, so that the one pipeline reads them. The `speed` beside
  * them is the rated clock, not a measured one, and is left out.
  */
-export function presentCpus(cpus: os.CpuInfo[]): FileTexts {
+function presentCpus(cpus: os.CpuInfo[]): FileTexts {
   if (cpus.length === 0) return {};
   // Windows counts interrupts within `sys` too and macOS gives none, so that column stays 0.
   const cores = cpus.map(({ times }) => [times.user, times.nice, times.sys, times.idle]);

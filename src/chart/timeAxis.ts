@@ -1,7 +1,7 @@
 import { timeDay } from 'd3-time';
 import { DAY, HOUR, MINUTE, SECOND, type Span } from '@/time';
 
-export interface TimeTick {
+interface TimeTick {
   at: number;
   /** The first moment of a local day, which is labelled with its date. */
   startsDay: boolean;

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-export interface BuildConfig {
+interface BuildConfig {
   appVersion: string;
   /** Where reports are posted. Null makes the reporter local: it writes its files and sends nothing. */
   endpoint: string | null;

@@ -2,7 +2,7 @@ import type { BatteryStatus, Plug } from '@/readings/types';
 import { HOUR, type Span } from '@/time';
 
 /** What a drain needs of a stored Sample or of a Reading. */
-export interface BatteryPoint {
+interface BatteryPoint {
   takenAt: number | null;
   batteryPercent: number | null;
   plug: Plug | null;

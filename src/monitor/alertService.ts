@@ -16,7 +16,7 @@ import type { Participant } from './sampler';
 const RETRY_MS = MINUTE;
 
 /** Takes one stream's readings in order. */
-export type AlertStream = (reading: Reading) => Promise<void>;
+type AlertStream = (reading: Reading) => Promise<void>;
 
 /** Fires alerts for the foreground, background runs and recordings, under one cooldown. It uses no timer. */
 export class AlertService implements Participant {

@@ -7,7 +7,7 @@ import { TICK_MS, type Participant } from './sampler';
 
 export const TRAIL_MS = MINUTE;
 
-export interface TrailStep {
+interface TrailStep {
   at: number;
   reading: Reading;
 }

@@ -5,7 +5,7 @@ import { areRunning, getIdleCounters } from './idleCounters';
 import { IdleUsage, type CoreSight, type CoreUsage } from './idleUsage';
 import { busyPercent, getCpuTimes, type CpuTimes } from './procStat';
 
-export interface Usage {
+interface Usage {
   source: CpuSource | null;
   percent: number | null;
   approximate: boolean;
@@ -13,7 +13,7 @@ export interface Usage {
 }
 
 /** The cores' state in one snapshot. Both lists follow the order of the cores. */
-export interface CoreStates {
+interface CoreStates {
   online: boolean[];
   mhz: (number | null)[];
   clusters: Cluster[];

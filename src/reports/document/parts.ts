@@ -16,10 +16,10 @@ export interface Audience {
 }
 
 /** Null reads "Not available". */
-export type Fact = [label: string, value: Content];
+type Fact = [label: string, value: Content];
 
 /** Text from outside keeps its own direction, and cannot turn what follows it around. */
-export const isolated = (text: string | null) => text && html`<bdi>${text}</bdi>`;
+const isolated = (text: string | null) => text && html`<bdi>${text}</bdi>`;
 
 export const tinted = (color: ColorRole, content: Content) =>
   html`<b style="color:${lightColors[color]}">${content}</b>`;
