@@ -1,13 +1,21 @@
+import { readFileSync } from 'node:fs';
 import { nativeModule } from '@hardware/testing/fakePhone';
 import { act } from '@testing-library/react-native';
+import Papa from 'papaparse';
 import { getEvents } from '@/alerts/events';
 import { notifier } from '@/alerts/notifier';
 import { notifications } from '@/alerts/testing/fakeNotifications';
+import { fileOf } from '@/database/testing/aStore';
+import { lastShared, printToFileAsync } from '@/files/testing/fakePrinting';
 import { getSamples } from '@/history/samples';
+import { HistoryService } from '@/monitor/historyService';
 import { getReadings, getRecordings } from '@/recordings/storedRecordings';
 import { aFile } from '@/recordings/testing/files';
 import { HOUR, MINUTE, SECOND } from '@/time';
 import { fireEvent, pass, phone, quitApp, screen, setAppState, startApp, within } from './testing/app';
+
+jest.mock('expo-print', () => require('@/files/testing/fakePrinting'));
+jest.mock('expo-sharing', () => require('@/files/testing/fakePrinting'));
 
 const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
@@ -120,6 +128,23 @@ test('if JavaScript is gone the file grows on: the next start lists its alerts s
   expect(await getEvents(store, ALL_TIME)).toHaveLength(1);
 });
 
+test('history that is cleared during a recording does not come back from its file', async () => {
+  const core = await startApp();
+  await record();
+  await pass(150 * SECOND);
+  const clearedAt = Date.now();
+  await act(() => core.service(HistoryService).clear());
+  await loseJavaScript();
+  await pass(150 * SECOND);
+
+  const { store } = await startApp();
+  await press('Stop');
+  const samples = await getSamples(store, ALL_TIME);
+  expect(samples.filter(({ takenAt, coversMs }) => takenAt - coversMs < clearedAt)).toEqual([]);
+  expect(samples.filter(({ origin }) => origin === 'recording')).toHaveLength(2);
+  expect(await getRecordings(store)).toMatchObject([{ durationMs: 5 * MINUTE }]);
+});
+
 test('a killed process loses only its torn last line, and the recording says that it was cut short', async () => {
   await startApp();
   await record();
@@ -209,6 +234,32 @@ test('a recording is renamed and deleted, and a file that could not be removed d
   expect(screen.getByRole('heading', { name: 'Recordings' })).toBeOnTheScreen();
   expect([await getRecordings(store), await getReadings(store, 'a')]).toEqual([[], []]);
   expect((await getSamples(store, ALL_TIME)).filter(({ origin }) => origin === 'recording')).toHaveLength(3);
+});
+
+test('a deleted recording leaves nothing readable in the database file', async () => {
+  withFile('a', 30, undefined, { name: 'Secret game' });
+  await startApp({ url: '/recordings/a' });
+  expect(readFileSync(fileOf('phone'), 'latin1')).toContain('Secret game');
+  await press('Delete');
+  await press('Delete');
+  expect(readFileSync(fileOf('phone'), 'latin1')).not.toContain('Secret game');
+});
+
+test('a recording is shared as CSV and as a PDF, which Reports then lists; a failed print says so', async () => {
+  withFile('a', 30, (index) => ({ thermalStatus: index < 12 ? 0 : 2 }), { name: '<b>Race</b>' });
+  const { store } = await startApp({ url: '/recordings/a' });
+  await press('Export as CSV');
+  expect(Papa.parse(lastShared().textSync(), { header: true }).data).toHaveLength(30);
+
+  printToFileAsync.mockRejectedValueOnce(new Error('No printer service'));
+  await press('Export as PDF');
+  await pass();
+  expect(screen.getByText(/^The file could not be made/)).toBeOnTheScreen();
+  await press('Export as PDF');
+  await pass();
+  expect(lastShared().name).toMatch(/\.pdf$/);
+  expect(lastShared().textSync()).toMatch(/&lt;b&gt;Race.*Throttling reported/s);
+  expect(await store.query('select 1 from reports')).toHaveLength(1);
 });
 
 test('two recordings stand side by side, and either side can be changed', async () => {

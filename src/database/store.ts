@@ -62,6 +62,11 @@ export class Store {
     });
   }
 
+  /** Rewrites the file without its deleted rows. That needs free space; without it, new rows overwrite them in time. */
+  compact(): Promise<void> {
+    return this.enqueue(({ connection }) => connection.executeScript('vacuum')).catch(() => {});
+  }
+
   query<Row>(sql: string, args?: SqlValue[]): Promise<Row[]> {
     return this.read((session) => session.query<Row>(sql, args));
   }

@@ -1,9 +1,11 @@
+import { statSync } from 'node:fs';
 import fc from 'fast-check';
 import { alertEvents, samples as samplesTable } from '@/database/tables';
-import { aStore } from '@/database/testing/aStore';
+import { aDataName, aStore, fileOf } from '@/database/testing/aStore';
 import { DAY, MINUTE, SECOND } from '@/time';
+import { clearHistory } from './clearing';
 import { clusterMHzSql } from './sampleRow';
-import { clearHistory, countSamples, getSamples, saveSamples } from './samples';
+import { countSamples, getSamples, saveSamples } from './samples';
 import { aBackgroundSample, aSample, SAMPLE_TIME as T, someMinutes } from './testing/aSample';
 import { weigh } from './weights';
 
@@ -104,6 +106,16 @@ test('clearing history keeps alerts', async () => {
   await clearHistory(store);
   expect(await countSamples(store)).toBe(0);
   expect(await store.query('select 1 from alert_events')).toHaveLength(1);
+});
+
+test('clearing history gives its space back', async () => {
+  const name = aDataName();
+  const store = aStore(name);
+  await saveSamples(store, someMinutes(1));
+  const { size } = statSync(fileOf(name));
+  await saveSamples(store, someMinutes(2000, T - DAY));
+  await clearHistory(store);
+  expect(statSync(fileOf(name)).size).toBe(size);
 });
 
 test('no digit of a value is lost on the way out, so none crosses the edge of a band', async () => {

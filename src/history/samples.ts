@@ -74,8 +74,3 @@ export async function countSamples(store: Store, { from, to } = ALL_TIME): Promi
   );
   return row?.count ?? 0;
 }
-
-/** Alerts, reports and recordings stay. */
-export async function clearHistory(store: Store): Promise<void> {
-  await store.write('clear history', (session) => session.execute('delete from samples'));
-}

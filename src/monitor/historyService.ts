@@ -1,11 +1,13 @@
 import { getBackgroundRecord, type BackgroundRecord } from '@/history/backgroundRecord';
+import { clearHistory } from '@/history/clearing';
 import { MinuteCollector } from '@/history/minute';
 import { purgeSamples, type Moment } from '@/history/retention';
 import type { Sample } from '@/history/sample';
-import { clearHistory, insertSamples } from '@/history/samples';
+import { insertSamples } from '@/history/samples';
 import type { Reading } from '@/readings/types';
 import { MINUTE } from '@/time';
 import type { Core } from './core';
+import { RecordingService } from './recordingService';
 import type { Participant } from './sampler';
 
 /** How many samples wait in memory while writes fail: a day in front. */
@@ -58,7 +60,8 @@ export class HistoryService implements Participant {
   clear(): Promise<void> {
     this.minutes.flush();
     this.unsaved = [];
-    return clearHistory(this.core.store);
+    const { running } = this.core.service(RecordingService);
+    return clearHistory(this.core.store, running ? { recordingId: running.id, at: this.core.clock.now() } : undefined);
   }
 
   async getBackgroundRecord(): Promise<BackgroundRecord> {

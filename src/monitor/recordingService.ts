@@ -103,6 +103,7 @@ export class RecordingService implements Participant {
     return this.inTurn(async () => {
       const fileExists = (await this.recorder.listFiles()).includes(id);
       await deleteRecording(this.core.store, id, fileExists);
+      await this.core.store.compact();
     });
   }
 

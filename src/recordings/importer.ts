@@ -1,5 +1,6 @@
 import type { Recorder, StopReason } from '@hardware/types';
 import type { Store } from '@/database/store';
+import { withoutCleared } from '@/history/clearing';
 import { MinuteCollector } from '@/history/minute';
 import type { Sample } from '@/history/sample';
 import { insertSamples } from '@/history/samples';
@@ -127,7 +128,7 @@ export class Importer {
     const samples = minutes.filter((minute) => minute !== null);
     return this.tools.store.write('import a recording', async (session) => {
       await saveRecording(session, recording, readings);
-      await insertSamples(session, samples);
+      await insertSamples(session, await withoutCleared(session, this.id, samples));
     });
   }
 }
