@@ -83,7 +83,9 @@ test('behind another app a recording goes on with no timer: it alerts once, and 
   expect(samples.filter(({ origin }) => origin === 'recording').length).toBeGreaterThanOrEqual(4);
 
   await setAppState('active');
+  await pass();
   expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
+  expect(screen.getByTestId('recorder')).toHaveTextContent(/Throttling reported.* · 5 min/);
 });
 
 test('with the app in front, minutes and alerts count once, and Stop opens the result', async () => {

@@ -42,9 +42,12 @@ test('every metric of the demo week is drawn, and clearing empties it', async ({
   }
   expect(pictures.size).toBe(11);
 
+  const storedBytes = () => page.evaluate(async () => (await navigator.storage.estimate()).usage);
+  const before = await storedBytes();
   await page.getByRole('button', { name: 'Clear history' }).click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByText('Collecting data, check back in a few minutes.')).toBeVisible();
+  await expect.poll(storedBytes).toBeLessThan(before - 100_000);
 });
 
 test('the mouse and the arrow keys read values off the graph', async ({ page, openApp }) => {

@@ -52,7 +52,7 @@ test('with the tab hidden the host records, and the page still notifies', async 
 
   await setVisibility(page, 'visible');
   await button(page, 'Stop').click();
-  await expect(page.getByTestId('verdict')).toHaveText('Throttling reported');
+  await expect(page.getByTestId('verdict').filter({ visible: true })).toHaveText('Throttling reported');
   expect((await exportedRows(page)).data.length).toBeGreaterThanOrEqual(6);
 });
 

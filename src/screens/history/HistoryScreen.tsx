@@ -47,8 +47,8 @@ export function HistoryScreen() {
       )}
       <GraphPanel {...loaded} />
       <MetricPicker metrics={metrics} value={metric} onChange={({ id }) => change({ metricId: id })} />
-      {graph?.sampled && <ExportHistory key={graph.rangeMs} getSpan={() => graph.span} />}
       <BackgroundStatus />
+      {graph?.sampled && <ExportHistory key={graph.rangeMs} getSpan={() => graph.span} />}
       <ClearHistory />
     </Screen>
   );

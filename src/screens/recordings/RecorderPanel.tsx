@@ -13,6 +13,7 @@ import { useLocale } from '@/ui/useLocale';
 import { useService } from '../useCore';
 import { useTask } from '../useTask';
 import { useWatched } from '../useWatched';
+import { LastResult } from './LastResult';
 import { StartDialog } from './StartDialog';
 
 export const openRecording = (id: string) => router.navigate(`/recordings/${id}`);
@@ -43,9 +44,13 @@ export function RecorderPanel({ onOpenList }: { onOpenList?(): void }) {
         </Text>
         {onOpenList && <Icon name="caret-right" size={14} color="muted" />}
       </View>
-      <Text variant="caption" color="muted">
-        {detail}
-      </Text>
+      {id === null && onOpenList ? (
+        <LastResult />
+      ) : (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      )}
     </>
   );
   return (

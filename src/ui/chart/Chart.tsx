@@ -7,7 +7,7 @@ import { Drawing } from '../Drawing';
 import type { Pen } from '../pen';
 import { Heading } from '../Text';
 import { useColors } from '../theme';
-import { space, TOUCH_SIZE } from '../tokens';
+import { space, TOUCH_SIZE, typeScale } from '../tokens';
 import { useLocale } from '../useLocale';
 import { AxisLabels } from './AxisLabels';
 import { CursorLayer } from './CursorLayer';
@@ -40,6 +40,7 @@ export function Chart({ spec, span, highlight, time, cursor, width, height }: Ch
   const describe = (stop: Stop) => describeStop(stop, spec, time, locale);
   const hasStops = stops.length > 0;
   const makeWay = useAnimatedStyle(() => ({ opacity: hasStops && cursor.get() !== null ? 0 : 1 }));
+  const tooltipHeight = TOUCH_SIZE + (spec.series.length - 1) * typeScale.label.line;
 
   const heading = (
     <Heading variant="label" color={channel}>
@@ -49,7 +50,9 @@ export function Chart({ spec, span, highlight, time, cursor, width, height }: Ch
   return (
     <View>
       {figures !== undefined && heading}
-      <Animated.View style={[styles.tooltipRoom, makeWay]}>{figures ?? heading}</Animated.View>
+      <Animated.View style={[styles.tooltipRoom, { minHeight: tooltipHeight }, makeWay]}>
+        {figures ?? heading}
+      </Animated.View>
       <Direction rtl={false} style={{ width, height }}>
         <Drawing width={width} height={height} draw={draw} />
         <AxisLabels labels={layout.labels} />
@@ -70,5 +73,5 @@ export function Chart({ spec, span, highlight, time, cursor, width, height }: Ch
 }
 
 const styles = StyleSheet.create({
-  tooltipRoom: { minHeight: TOUCH_SIZE, justifyContent: 'flex-end', paddingVertical: space.xs },
+  tooltipRoom: { justifyContent: 'flex-end', paddingVertical: space.xs },
 });

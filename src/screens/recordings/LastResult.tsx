@@ -1,0 +1,23 @@
+import type { Core } from '@/monitor/core';
+import { getRecordings } from '@/recordings/storedRecordings';
+import { describeRecording } from '@/recordings/wording';
+import { Text } from '@/ui/Text';
+import { useLocale } from '@/ui/useLocale';
+import { useStored } from '../useStored';
+import { Verdict } from './Verdict';
+
+const getLast = async ({ store }: Core) => (await getRecordings(store)).find(({ stopped }) => stopped);
+
+/** A recording usually ends behind another app, so its verdict meets the owner on their return. */
+export function LastResult() {
+  const locale = useLocale();
+  const { value: last } = useStored('recordings', getLast);
+  return (
+    <>
+      {last && <Verdict recording={last} />}
+      <Text variant="caption" color="muted">
+        {last ? describeRecording(last, locale) : locale.t('recordings.pitch')}
+      </Text>
+    </>
+  );
+}
