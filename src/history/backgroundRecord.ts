@@ -1,5 +1,6 @@
 import type { Store } from '@/database/store';
 import { DAY } from '@/time';
+import { COVERS_BACK_SQL } from './weights';
 
 /** Android's `STANDBY_BUCKET_RARE`. From there up, an app's jobs run about once a day. */
 const RARE_BUCKET = 40;
@@ -25,7 +26,7 @@ async function wasMostlySkipped(store: Store, { now, bootedAt, intervalMs }: Cir
   const [{ first = null } = {}] = await store.query<{ first?: number }>('select min(taken_at) as first from samples');
   const from = Math.max(now - DAY, bootedAt, first ?? now);
   const [{ coveredMs = 0 } = {}] = await store.query<{ coveredMs?: number }>(
-    `select total(min(coalesce(joined_ms, weight_ms), taken_at - ?)) as coveredMs
+    `select total(min(${COVERS_BACK_SQL}, taken_at - ?)) as coveredMs
      from samples where taken_at between ? and ?`,
     [from, from, now],
   );

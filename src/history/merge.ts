@@ -1,5 +1,5 @@
 import type { Sample } from './sample';
-import { weightOf, type WeighedSample } from './weights';
+import { aheadMs, behindMs, joinedMsOf, weightOf, type WeighedSample } from './weights';
 
 type Timing = Pick<Sample, 'takenAt' | 'coversMs' | 'intervalMs' | 'origin'>;
 export type StoredTiming = Timing & Pick<WeighedSample, 'weightMs' | 'joinedMs'>;
@@ -22,30 +22,40 @@ function isDouble(sample: Sample, neighbours: Timing[]): boolean {
   return sharedMs > 0 && sharedMs >= sample.coversMs / 2;
 }
 
+/** A neighbour that was not fetched has not changed, so that side of the weight stays. */
+function reweigh(sample: StoredTiming, previous?: Timing, next?: Timing): StoredTiming {
+  const joinedMs = previous ? joinedMsOf(sample, previous) : sample.joinedMs;
+  const ahead = next ? aheadMs(sample, next) : sample.weightMs - behindMs(sample, sample.joinedMs);
+  return { ...sample, joinedMs, weightMs: behindMs(sample, joinedMs) + ahead };
+}
+
 /** Fits fresh samples in among stored ones, both in order of time. A stored sample only ever changes its weight. */
 export function mergeSamples(stored: StoredTiming[], fresh: Sample[]) {
-  const added: WeighedSample[] = [];
-  const reweighed: StoredTiming[] = [];
-  const passed: Timing[] = [];
-  let next = 0;
+  const all: Timing[] = [];
+  const freshAt = new Map<number, Sample>();
+  const storedAt = new Map<number, StoredTiming>();
 
   function passStoredUpTo(time: number) {
-    for (let sample = stored[next]; sample && sample.takenAt <= time; sample = stored[++next]) {
-      const previous = passed.at(-1);
-      if (previous && previous === added.at(-1)) reweighed.push({ ...sample, ...weightOf(sample, previous) });
-      passed.push(sample);
+    for (let sample; (sample = stored[storedAt.size]) && sample.takenAt <= time; all.push(sample)) {
+      storedAt.set(all.length, sample);
     }
   }
 
   for (const sample of fresh) {
     passStoredUpTo(sample.takenAt);
-    let reach = passed.length;
-    while ((passed[reach - 1]?.takenAt ?? -Infinity) >= startOf(sample)) reach--;
-    if (isDouble(sample, [...passed.slice(reach), ...stored.slice(next, next + 1)])) continue;
-    const weighed = { ...sample, ...weightOf(sample, passed.at(-1)) };
-    added.push(weighed);
-    passed.push(weighed);
+    let reach = all.length;
+    while ((all[reach - 1]?.takenAt ?? -Infinity) >= startOf(sample)) reach--;
+    if (isDouble(sample, [...all.slice(reach), ...stored.slice(storedAt.size, storedAt.size + 1)])) continue;
+    freshAt.set(all.length, sample);
+    all.push(sample);
   }
   passStoredUpTo(Infinity);
+
+  const added = [...freshAt].map(([at, sample]) => ({ ...sample, ...weightOf(sample, all[at - 1], all[at + 1]) }));
+  const reweighed = [...storedAt].flatMap(([at, sample]) => {
+    if (!freshAt.has(at - 1) && !freshAt.has(at + 1)) return [];
+    const now = reweigh(sample, all[at - 1], all[at + 1]);
+    return now.weightMs === sample.weightMs && now.joinedMs === sample.joinedMs ? [] : now;
+  });
   return { added, reweighed };
 }

@@ -6,6 +6,10 @@ import type { Sample } from './sample';
 const MAX_STEP_MS = 30 * SECOND;
 /** Wall time and awake time drift apart by more than this only if the phone slept or its clock was set. */
 const MAX_DRIFT_MS = 10 * SECOND;
+/** Half a second's grace, or a tick that comes a moment early would make it a minute and a tick. */
+const WHOLE_MINUTE_MS = MINUTE - SECOND / 2;
+/** The seconds that a recording catches of a dozing phone count as a background sample does. */
+const DOZING_INTERVAL_MS = 15 * MINUTE;
 
 type TimedReading = Reading & { takenAt: number };
 
@@ -87,8 +91,7 @@ export class MinuteCollector {
     if (!this.previous) this.startMs = reading.awakeMs;
     this.previous = reading;
     this.readings.push(reading);
-    // Half a second's grace, or a tick that comes a moment early would make it a minute and a tick.
-    return reading.awakeMs - this.startMs >= MINUTE - SECOND / 2 ? this.close() : cutShort;
+    return reading.awakeMs - this.startMs >= WHOLE_MINUTE_MS ? this.close() : cutShort;
   }
 
   /** Ends the run, and returns its partial minute, if any. */
@@ -103,6 +106,10 @@ export class MinuteCollector {
     if (!last) return null;
     this.readings = [];
     this.startMs = last.awakeMs;
-    return summarize(readings, { takenAt: last.takenAt, coversMs: last.awakeMs - startMs, intervalMs: MINUTE, origin });
+    const coversMs = last.awakeMs - startMs;
+    const dozing =
+      origin === 'recording' && coversMs < WHOLE_MINUTE_MS && readings.every(({ screenOn }) => screenOn === false);
+    const intervalMs = dozing ? DOZING_INTERVAL_MS : MINUTE;
+    return summarize(readings, { takenAt: last.takenAt, coversMs, intervalMs, origin });
   }
 }

@@ -6,7 +6,7 @@ export interface Sample {
   takenAt: number;
   /** How long was measured. */
   coversMs: number;
-  /** How long until the next sample was expected: a minute, or the background interval. */
+  /** How long until the next sample was expected: a minute, or longer while the app is away. */
   intervalMs: number;
   origin: 'foreground' | 'background' | 'recording';
 

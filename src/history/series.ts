@@ -2,6 +2,7 @@ import { addSpan, extremesOf, type Figure, type Point, type Series } from '@/cha
 import type { Store } from '@/database/store';
 import type { Span } from '@/time';
 import type { Metric } from './metrics';
+import { COVERS_BACK_SQL } from './weights';
 
 /** On a phone this gives a column to about every point of width. */
 export const SCREEN_COLUMNS = 288;
@@ -52,11 +53,12 @@ function columnsSql({ value, peak = 'null', approximate = '0', costly }: Metric[
     select json_group_array(json((
       select json_array(
         count(*), min(taken_at), max(taken_at), min(taken_at - joined_ms),
-        total(value * weight_ms), sum(weight_ms), sum(min(ifnull(joined_ms, weight_ms), taken_at - since)),
+        total(value * weight_ms), sum(weight_ms), sum(min(${COVERS_BACK_SQL}, taken_at - since)),
         min(value), max(value), max(peak), max(approximate), max(charging)
       )
       from (
-        select taken_at, joined_ms, weight_ms, charging, ${value} as value, ${peak} as peak, ${approximate} as approximate
+        select taken_at, joined_ms, weight_ms, interval_ms, charging,
+          ${value} as value, ${peak} as peak, ${approximate} as approximate
         from samples
         where taken_at between max(start, since) and min(start + step - 1, until) ${evaluateOnce}
       )

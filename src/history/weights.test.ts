@@ -19,6 +19,16 @@ test('a busy hour on screen and an idle hour in the background count the same', 
   expect(meanCpu([...someMinutes(60, T, () => ({ cpuPercent: 90 })), ...idle])).toBe(50);
 });
 
+test('the time until the app is opened belongs to the background sample before it', () => {
+  const samples = weigh([
+    aBackgroundSample(),
+    aSample({ takenAt: T + 14 * MINUTE, coversMs: 10 * SECOND }),
+    aBackgroundSample({ takenAt: T + 15 * MINUTE }),
+  ]);
+  expect(samples.map(({ weightMs }) => weightMs)).toEqual([29 * MINUTE - 10 * SECOND, 10 * SECOND, MINUTE]);
+  expect(coveredMs(samples, { from: T - HOUR, to: T + HOUR })).toBe(30 * MINUTE);
+});
+
 test('a gap, and a sample with no value, are left out of the mean', () => {
   const samples = [
     aSample({ cpuPercent: 10 }),

@@ -7,7 +7,7 @@ import { findDrains, type Drain } from '@/history/drains';
 import { METRICS, type Metric } from '@/history/metrics';
 import { getSamples } from '@/history/samples';
 import { getSeries, type MetricHistory } from '@/history/series';
-import type { WeighedSample } from '@/history/weights';
+import { weightWithin, type WeighedSample } from '@/history/weights';
 import type { Span } from '@/time';
 
 const LEAST_SAMPLES = 2;
@@ -36,8 +36,9 @@ export interface RangeEvidence {
 
 function timeAsHotAs(limitC: number, samples: WeighedSample[], span: Span): number | null {
   let ms: number | null = null;
-  for (const { batteryTempC, weightMs, takenAt } of samples) {
-    if (batteryTempC !== null) ms = (ms ?? 0) + (batteryTempC >= limitC ? Math.min(weightMs, takenAt - span.from) : 0);
+  for (const sample of samples) {
+    const { batteryTempC } = sample;
+    if (batteryTempC !== null) ms = (ms ?? 0) + (batteryTempC >= limitC ? weightWithin(sample, span) : 0);
   }
   return ms;
 }

@@ -19,10 +19,14 @@ const reaches = (value: number | null, limit: number) => value !== null && value
 const severityOf = (high: boolean) => (high ? 'high' : 'elevated');
 
 /** One background sample stands for many minutes, but measured seconds: it cannot show that a quick thing lasted. */
-const lasts = (spell: Spell, leastMs: number) => spell.length > 1 && timeOf(spell) >= leastMs;
+function lasts(spell: Spell, leastMs: number) {
+  const { from, to } = evidenceOf(spell);
+  return Math.min(to - from, timeOf(spell)) >= leastMs;
+}
 
 export const peakTempOf = (sample: Sample) => sample.batteryPeakTempC ?? sample.batteryTempC;
-export const exactCpuOf = (sample: Sample) => (sample.cpuApproximate ? null : sample.cpuPercent);
+const exactCpuOf = (sample: Sample) => (sample.cpuApproximate ? null : sample.cpuPercent);
+export const screenOffCpuOf = (sample: Sample) => (sample.screenOn === false ? exactCpuOf(sample) : null);
 export const thermalLevelOf = ({ thermalStatus }: Sample) =>
   thermalStatus === 'unknown' ? null : THERMAL_LEVELS.indexOf(thermalStatus);
 const isBusy = (sample: Sample) => reaches(exactCpuOf(sample), BANDS.load.elevated);
@@ -63,7 +67,7 @@ const throttling: Detector = (samples) =>
   });
 
 const load: Detector = (samples) =>
-  findSpells(samples, (sample) => sample.screenOn === false && isBusy(sample))
+  findSpells(samples, (sample) => reaches(screenOffCpuOf(sample), BANDS.load.elevated))
     .filter((spell) => lasts(spell, LEAST_MS.load))
     .map((spell) => {
       const meanPercent = weightedMean(spell, exactCpuOf)!;

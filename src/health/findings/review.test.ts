@@ -166,3 +166,16 @@ test('whatever is missing, each finding lies within its samples and holds no NaN
     { seed: 6, numRuns: 200 },
   );
 });
+
+test('load and memory must last their time between samples, whatever those stand for', () => {
+  const twoBusyRuns = runs(6, (index) => ({ cpuPercent: index === 2 || index === 3 ? 92 : 5 }));
+  expect(findingsOf(twoBusyRuns)).toEqual([]);
+  const full = { ramUsedBytes: 7.3e9 };
+  const thenOpened = someMinutes(1, SAMPLE_TIME + MINUTE, () => full);
+  expect(findingsOf([...runs(5, (index) => (index === 4 ? full : {})), ...thenOpened])).toEqual([]);
+});
+
+test('an exact figure with the screen on does not pass for a check of load with the screen off', () => {
+  const guessed = runs(90, () => ({ cpuPercent: 95, cpuApproximate: true }));
+  expect(review([...guessed, ...someMinutes(1, SAMPLE_TIME + MINUTE)]).unchecked).toEqual(['load']);
+});

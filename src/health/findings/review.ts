@@ -1,6 +1,6 @@
 import { coveredMs, type WeighedSample } from '@/history/weights';
 import { HOUR, type Span } from '@/time';
-import { DETECTORS, exactCpuOf, peakTempOf, thermalLevelOf } from './detectors';
+import { DETECTORS, peakTempOf, screenOffCpuOf, thermalLevelOf } from './detectors';
 import type { Finding, Review } from './types';
 
 /** To be called quiet, half of a span must be covered, or this much of a long one. */
@@ -10,7 +10,7 @@ const LEAST_SAMPLES = 3;
 const CHECKS = [
   ['heat', peakTempOf],
   ['throttling', thermalLevelOf],
-  ['load', exactCpuOf],
+  ['load', screenOffCpuOf],
 ] as const;
 
 const longestFirst = (a: Finding, b: Finding) => b.to - b.from - (a.to - a.from) || b.to - a.to;

@@ -253,7 +253,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'Hitze nicht geprüft: Die Akkutemperatur fehlte.',
       throttling: 'Drosselung nicht geprüft: Der Wärmestatus fehlte.',
-      load: 'Last nicht geprüft: Die genaue CPU-Auslastung fehlte.',
+      load: 'Last bei ausgeschaltetem Display nicht geprüft: Dafür fehlte die genaue CPU-Auslastung.',
     },
   },
   history: {

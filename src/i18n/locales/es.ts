@@ -261,7 +261,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'No se comprobó el calor: faltaba la temperatura de la batería.',
       throttling: 'No se comprobó la limitación: faltaba el estado térmico.',
-      load: 'No se comprobó la carga: faltaba el uso exacto de CPU.',
+      load: 'No se comprobó la carga con la pantalla apagada: faltaba el uso exacto de CPU en esos momentos.',
     },
   },
   history: {

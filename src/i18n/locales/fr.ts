@@ -263,7 +263,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'Chaleur non vérifiée : la température de la batterie manquait.',
       throttling: 'Bridage non vérifié : l’état thermique manquait.',
-      load: 'Activité non vérifiée : l’utilisation exacte du CPU manquait.',
+      load: 'Activité écran éteint non vérifiée : l’utilisation exacte du CPU manquait à ces moments.',
     },
   },
   history: {

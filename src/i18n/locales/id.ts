@@ -262,7 +262,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'Panas tidak diperiksa: tidak ada suhu baterai.',
       throttling: 'Pembatasan tidak diperiksa: tidak ada status termal.',
-      load: 'Beban tidak diperiksa: tidak ada angka pasti penggunaan CPU.',
+      load: 'Beban saat layar mati tidak diperiksa: tidak ada angka pasti penggunaan CPU pada saat itu.',
     },
   },
   history: {

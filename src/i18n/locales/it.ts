@@ -257,7 +257,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'Calore non verificato: mancava la temperatura della batteria.',
       throttling: 'Limitazione non verificata: mancava lo stato termico.',
-      load: 'Carico non verificato: mancava l’uso esatto della CPU.',
+      load: 'Carico a schermo spento non verificato: mancava l’uso esatto della CPU in quei momenti.',
     },
   },
   history: {

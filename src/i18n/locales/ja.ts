@@ -255,7 +255,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'バッテリー温度がないため、発熱は未確認です。',
       throttling: '発熱レベルがないため、性能制限は未確認です。',
-      load: '正確な CPU 使用率がないため、負荷は未確認です。',
+      load: '画面オフ中の正確な CPU 使用率がないため、その間の負荷は未確認です。',
     },
   },
   history: {

@@ -260,7 +260,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'O calor não foi verificado: faltou a temperatura da bateria.',
       throttling: 'A limitação não foi verificada: faltou o status térmico.',
-      load: 'O uso não foi verificado: faltou o valor exato da CPU.',
+      load: 'O uso com a tela desligada não foi verificado: faltou o valor exato da CPU nesses momentos.',
     },
   },
   history: {

@@ -260,7 +260,7 @@ export const messages: Catalogue = {
     unchecked: {
       heat: 'Isı denetlenmedi: pil sıcaklığı yoktu.',
       throttling: 'Kısıtlama denetlenmedi: termal durum yoktu.',
-      load: 'Yük denetlenmedi: kesin CPU kullanımı yoktu.',
+      load: 'Ekran kapalıyken yük denetlenmedi: o anlara ait kesin CPU kullanımı yoktu.',
     },
   },
   history: {

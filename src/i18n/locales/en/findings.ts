@@ -30,7 +30,7 @@ export const findings = {
   unchecked: {
     heat: 'Heat was not checked: there was no battery temperature.',
     throttling: 'Throttling was not checked: there was no thermal status.',
-    load: 'Load was not checked: there was no exact CPU usage.',
+    load: 'Load with the screen off was not checked: there was no exact CPU usage from such a time.',
   },
 } as const;
 
