@@ -1,7 +1,10 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { act } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { crashReporter } from '@/crash/reporter';
+import { fileOf } from '@/database/testing/aStore';
+import { closeDatabases } from '@/database/testing/expoSqlite';
 import { getSamples, saveSamples } from '@/history/samples';
 import { aBackgroundSample, aSample } from '@/history/testing/aSample';
 import { BACKGROUND_TASK } from '@/monitor/backgroundTask';
@@ -65,6 +68,20 @@ describe('a background run', () => {
     const samples = await backgroundSamples(core);
     expect(samples).toMatchObject([{ coversMs: 4000, intervalMs: 30 * MINUTE, screenOn: false, batteryPercent: 82 }]);
     expect(samples[0].cpuPeakPercent).toBeCloseTo(5, 1);
+  });
+
+  test('finds its settings once a database that would not open does', async () => {
+    await startHeadless({ onboardingDone: true, tempUnit: 'F' });
+    closeDatabases();
+    const sound = readFileSync(fileOf('phone'));
+    writeFileSync(fileOf('phone'), Buffer.from(sound).fill('not SQLite', 0, 100));
+    const core = await startHeadless({});
+    expect(core.store.problem).toBe('unreadable');
+
+    writeFileSync(fileOf('phone'), sound);
+    await run();
+    expect(await backgroundSamples(core)).toHaveLength(1);
+    expect(core.settings.tempUnit).toBe('F');
   });
 
   test('raises an alert', async () => {

@@ -15,6 +15,7 @@ const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 /** Takes one background sample, stores it and checks it for alerts. */
 export async function runInBackground(core: Core): Promise<void> {
   const { settings, clock } = core;
+  await settings.load();
   // Without a database the settings are unknown, and an alert could not keep its cooldown.
   if (!settings.onboardingDone) return;
   const history = core.service(HistoryService);

@@ -1,5 +1,6 @@
 import { hardware } from '@hardware/hardware';
 import { getCalendars, getLocales } from 'expo-localization';
+import { when } from 'mobx';
 import { AppState } from 'react-native';
 import { systemClock } from '@/time';
 import { Core, type PhoneHabits } from './core';
@@ -21,8 +22,12 @@ export async function openCore(): Promise<Core> {
   const core = new Core(await hardware.system.getSource(), hardware, systemClock, readHabits);
   // A background run has a sensor of its own.
   if (AppState.currentState !== 'background') core.sensor.surveyAhead();
-  // Live views go on without a database; the store's `problem` says what is wrong with it.
-  await core.settings.load().catch(() => {});
+  await core.settings.load();
+  // Live views go on without a database, and whatever kept it shut may pass.
+  when(
+    () => core.store.problem === null,
+    () => void core.settings.load(),
+  );
   seedDemoHistory(core);
   return core;
 }

@@ -28,6 +28,8 @@ export class Settings implements SettingValues {
   tempUnit: TempUnit = 'C';
   language: SettingValues['language'] = 'system';
   onboardingDone = false;
+  /** False while the values above are only the defaults. */
+  loaded = false;
 
   constructor(private readonly store: Store) {
     makeObservable(this, {
@@ -35,12 +37,17 @@ export class Settings implements SettingValues {
       tempUnit: observable,
       language: observable,
       onboardingDone: observable,
+      loaded: observable,
     });
   }
 
+  /** Does nothing once it has worked. It never rejects: the store's `problem` says what is wrong. */
   async load() {
-    const stored = await Promise.all(NAMES.map((name) => this.store.getValue(`settings.${name}`)));
+    if (this.loaded) return;
+    const stored = await Promise.all(NAMES.map((name) => this.store.getValue(`settings.${name}`))).catch(() => null);
+    if (!stored) return;
     runInAction(() => {
+      this.loaded = true;
       NAMES.forEach((name, at) => ALLOWED[name].allows(stored[at]) && Object.assign(this, { [name]: stored[at] }));
     });
   }

@@ -27,7 +27,7 @@ function Breadcrumbs() {
 export const Shell = observer(function Shell({ core }: { core: Core }) {
   const { locale } = core;
   // Without a database it is not known whether this is the first launch, and live views go on.
-  const pastFirstLaunch = core.settings.onboardingDone || core.store.problem !== null;
+  const pastFirstLaunch = core.settings.onboardingDone || !core.settings.loaded || core.store.problem !== null;
   const { ground } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
   useEffect(() => startForeground(core), [core]);
