@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { fromCelsius, toCelsius, type TempUnit } from '@/i18n/temperature';
 import type { AlertType } from './rules';
-import { readTypedNumber } from './typedNumber';
+import { plainUnit, readTypedNumber } from './typedNumber';
 
 export const FIELD_NAMES = ['threshold', 'sustainSeconds', 'cooldownMinutes'] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
@@ -54,15 +54,17 @@ const TYPED_UNITS: Record<RuleField['quantity'], TypedUnit[]> = {
   ],
 };
 
-/** Turns what was typed into the value to store. A typed unit wins over the user's own. */
+/** Turns what was typed into the value to store. A typed unit wins over the user's own, whose symbol is `shownUnit`. */
 export function parseField(
   field: RuleField,
   text: string,
   tempUnit: TempUnit,
+  shownUnit = '',
 ): { value: number } | { problem: FieldProblem } {
   const typed = readTypedNumber(text);
   if ('problem' in typed) return typed;
-  const toStored = TYPED_UNITS[field.quantity].find(([spelling]) => spelling.test(typed.unit))?.[1];
+  const unit = typed.unit === plainUnit(shownUnit) ? '' : typed.unit;
+  const toStored = TYPED_UNITS[field.quantity].find(([spelling]) => spelling.test(unit))?.[1];
   if (!toStored) return { problem: 'notNumber' };
 
   // 111.2 °F must be exactly the 44 °C that a sensor reports, not a rounding error above it.

@@ -1,10 +1,11 @@
+import { withoutDirectionMarks } from '@/i18n/bidi';
+
 type TypedNumber = { value: number; unit: string } | { problem: 'notNumber' | 'ambiguous' };
 
 /** The zero of each script's digits: Arabic, Persian, Devanagari, full-width. */
 const ZEROS = [0x0660, 0x06f0, 0x0966, 0xff10];
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff10-\uff19]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 // Turkish puts the percent sign first.
 const NUMBER_WITH_UNIT = /^(%?)\s*([+-]?)(\d[\d.,\u066b\u066c\s]*|[.,\u066b]\d+)(\D*)$/;
@@ -13,8 +14,7 @@ const DECIMAL = /^\d*[.,\u066b]?\d*$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function toAscii(text: string): string {
-  return text
-    .replace(DIRECTION_MARKS, '')
+  return withoutDirectionMarks(text)
     .replace(OTHER_DIGITS, (digit) => {
       const code = digit.charCodeAt(0);
       return String(code - Math.max(...ZEROS.filter((zero) => zero <= code)));
@@ -26,6 +26,8 @@ function toAscii(text: string): string {
     .replace(/\u2212/g, '-');
 }
 
+export const plainUnit = (unit: string) => toAscii(unit).replace(/\s/g, '').toLowerCase();
+
 /** Reads a number as people type it, in any of the app's languages. Whatever follows it is its unit, in lower case. */
 export function readTypedNumber(text: string): TypedNumber {
   const [, prefix = '', sign = '', spaced, suffix = ''] = NUMBER_WITH_UNIT.exec(toAscii(text).trim()) ?? [];
@@ -35,6 +37,6 @@ export function readTypedNumber(text: string): TypedNumber {
 
   return {
     value: Number(sign + digits.replace(/[,\u066b]/, '.')),
-    unit: (prefix + suffix).replace(/\s/g, '').toLowerCase(),
+    unit: plainUnit(prefix + suffix),
   };
 }

@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
-import { fieldOf, parseField } from './fields';
-import { describeAlert, editableText } from './wording';
+import { FIELD_NAMES, fieldOf, parseField } from './fields';
+import { describeAlert, editableText, unitSymbol } from './wording';
 
 test.each([
   ['storage_low', 19.97, 20, 'C', '19.9\u00a0%', '20\u00a0%'],
@@ -20,4 +20,9 @@ test.each(LANGUAGE_CODES)('what the editor shows in %s is read back as it was', 
   const reread = (name, value) => parseField(fieldOf('temp_high', name), editableText(value, locale), 'C');
   expect(reread('threshold', 45.25)).toEqual({ value: 45.25 });
   expect(reread('cooldownMinutes', 1440)).toEqual({ value: 1440 });
+  for (const name of FIELD_NAMES) {
+    const field = fieldOf('temp_high', name);
+    const unit = unitSymbol(field, locale);
+    expect(parseField(field, `45 ${unit}`, 'C', unit)).toEqual({ value: 45 });
+  }
 });

@@ -5,6 +5,7 @@ test.each([
   ['../../SQLite/app.db', 'SQLite-app.db'],
   ['Pixel <b>8</b> 100%#?.json', 'Pixel-b-8-b-100-.json'],
   ['原神 テスト.csv', '原神-テスト.csv'],
+  ['a\u202efdp.csv', 'afdp.csv'],
   ['..', 'file'],
   ['/.csv', 'file.csv'],
   [`${'😀'.repeat(200)}.pdf`, `${'😀'.repeat(60)}.pdf`],

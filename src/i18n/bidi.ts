@@ -3,3 +3,6 @@
  * starts with the figure a right-to-left one.
  */
 export const leftToRight = (text: string) => `\u200f\u2066${text}\u2069`;
+
+export const withoutDirectionMarks = (text: string) =>
+  text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');

@@ -27,7 +27,8 @@ export function RuleEditor({ rule, onClose }: { rule: AlertRule; onClose(): void
     const stored = editableText(shownValue(field, rule[name], tempUnit), locale);
     const text = typed[name] ?? stored;
     // An untouched value stays as stored, not as rounded for show in another unit.
-    const parsed = text === stored ? { value: rule[name] } : parseField(field, text, tempUnit);
+    const parsed =
+      text === stored ? { value: rule[name] } : parseField(field, text, tempUnit, unitSymbol(field, locale));
     return { name, field, text, changed: text !== stored, value: rule[name], problem: null, ...parsed };
   });
   const setText = (name: FieldName, text: string) => setTyped((others) => ({ ...others, [name]: text }));
