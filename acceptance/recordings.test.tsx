@@ -147,6 +147,24 @@ test('history that is cleared during a recording does not come back from its fil
   expect(await getRecordings(store)).toMatchObject([{ durationMs: 5 * MINUTE }]);
 });
 
+test('an alert that comes due in the file of a running recording is notified', async () => {
+  await startApp();
+  await notifier.ask('Alerts');
+  await record();
+  const { id } = phone.recorder.order;
+  await loseJavaScript();
+  phone.battery.temperature = 470;
+  await pass(30 * SECOND);
+
+  const { store } = await startApp({ url: `/recordings/${id}` });
+  for (let step = 0; step < 24; step++) {
+    await pass(5 * SECOND);
+    await act(async () => phone.recorder.tick());
+  }
+  expect(await getEvents(store, ALL_TIME)).toHaveLength(1);
+  expect(notifications.shown).toHaveLength(1);
+});
+
 test('a killed process loses only its torn last line, and the recording says that it was cut short', async () => {
   await startApp();
   await record();
@@ -191,18 +209,21 @@ test('a start that Android refuses is shown, and keeps what was typed', async ()
   expect(JSON.parse(phone.recorder.order.header).name).toBe('Maps');
 });
 
-test('while the database takes no writes the file is kept, and Try again imports it', async () => {
-  withFile('a', 30);
+test('while the database takes no writes the file is kept, and Try again imports it, but not into cleared history', async () => {
+  withFile('a', 30, undefined, { startedAt: Date.now() - HOUR });
   const run = (store, sql) => store.write('change a trigger', (session) => session.execute(sql));
   const refusal = "create trigger refuse before insert on samples begin select raise(abort, 'no room'); end";
-  const { store } = await startApp({ url: '/recordings', prepare: (core) => run(core.store, refusal) });
+  const core = await startApp({ url: '/recordings', prepare: ({ store }) => run(store, refusal) });
+  const { store } = core;
   expect(screen.getByText(/Nothing was lost/)).toBeOnTheScreen();
   expect(phone.recorder.files.size).toBe(1);
+  await act(() => core.service(HistoryService).clear());
   await run(store, 'drop trigger refuse');
   await press('Try again');
   await pass();
   expect(screen.getAllByTestId('recording')).toHaveLength(1);
   expect(await getReadings(store, 'a')).toHaveLength(30);
+  expect(await getSamples(store, ALL_TIME)).toEqual([]);
 });
 
 test('a file that cannot be read holds up no other, and goes only when the owner says so', async () => {

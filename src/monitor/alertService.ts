@@ -9,11 +9,12 @@ import { findBackgroundBreaches, Sustain } from '@/alerts/sustain';
 import { describeAlert } from '@/alerts/wording';
 import { crashReporter } from '@/crash/reporter';
 import type { Reading } from '@/readings/types';
-import { MINUTE } from '@/time';
+import { MINUTE, SECOND } from '@/time';
 import type { Core } from './core';
 import type { Participant } from './sampler';
 
 const RETRY_MS = MINUTE;
+const PRESENT_MS = 15 * SECOND;
 
 /** Takes one stream's readings in order. */
 type AlertStream = (reading: Reading) => Promise<void>;
@@ -81,14 +82,18 @@ export class AlertService implements Participant {
     };
   }
 
-  /** Lists a finished recording's alerts without notifying, leaving out those that fired. Rejects if a write fails. */
+  /** Lists a recording's alerts, leaving out those that fired. Past ones are not notified. Rejects if a write fails. */
   followImport(): AlertStream {
     const sustain = new Sustain();
     const gate = new CooldownGate(this.core.store);
     return async (reading) => {
       const rules = this.rules ?? (await this.loadRules());
       for (const breach of sustain.follow(reading, rules)) {
-        if (await gate.pass(rules[breach.type], this.alertOf(breach, reading))) await this.recount();
+        const alert = this.alertOf(breach, reading);
+        if (!(await gate.pass(rules[breach.type], alert))) continue;
+        // A running recording's file is read up to the present, and this has taken the cooldown from the live alert.
+        if (Math.abs(this.core.clock.now() - alert.firedAt) < PRESENT_MS) await this.notify(alert);
+        await this.recount();
       }
     };
   }
@@ -145,7 +150,7 @@ export class AlertService implements Participant {
     }
   }
 
-  // When the database cannot be read, the store says so on screen, and alerts go on with what is known.
+  // When the database can no longer be read, the store says so on screen, and alerts go on with what is known.
 
   private async loadRules(): Promise<AlertRules> {
     const rules = await getRules(this.core.store).catch(() => this.rules ?? DEFAULT_RULES);

@@ -60,8 +60,8 @@ export class HistoryService implements Participant {
   clear(): Promise<void> {
     this.minutes.flush();
     this.unsaved = [];
-    const { running } = this.core.service(RecordingService);
-    return clearHistory(this.core.store, running ? { recordingId: running.id, at: this.core.clock.now() } : undefined);
+    const recordingIds = this.core.service(RecordingService).fileIds;
+    return clearHistory(this.core.store, { recordingIds, at: this.core.clock.now() });
   }
 
   async getBackgroundRecord(): Promise<BackgroundRecord> {

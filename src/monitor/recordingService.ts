@@ -23,6 +23,9 @@ export class RecordingService implements Participant {
   /** Changes once after each change to the stored recordings, however many writes that took. */
   revision = 0;
 
+  /** The files that the last `sync` found. */
+  fileIds: string[] = [];
+
   private queue: Promise<unknown> = Promise.resolve();
   /** The running recording's, so that each `sync` reads only what is new. */
   private importer?: Importer;
@@ -154,14 +157,14 @@ export class RecordingService implements Participant {
   private async importFiles(): Promise<'idle' | 'failed'> {
     const { recorder, core } = this;
     // In this order, so that a file that still grows is never taken for a finished one.
-    const ids = await recorder.listFiles();
+    this.fileIds = await recorder.listFiles();
     const runningId = await recorder.getRunningId();
     if (runningId !== (this.follower?.id ?? null)) await this.adopt(runningId);
     if (!core.settings.onboardingDone) return core.store.problem ? 'failed' : 'idle';
 
     const unreadable: string[] = [];
     let failed = false;
-    for (const id of ids) {
+    for (const id of this.fileIds) {
       await this.importFile(id, id === runningId).catch((error: unknown) => {
         if (error instanceof UnreadableRecording) unreadable.push(id);
         else failed = true;

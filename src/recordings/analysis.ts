@@ -63,9 +63,10 @@ function batteryOf(readings: RecordedReading[]) {
     if (previous) {
       const stepMs = reading.atMs - previous.atMs;
       const fall = previous.batteryPercent! - reading.batteryPercent;
-      const chargedUnseen = fall < 0 && reading.measuredMs === 0;
-      if (previous.plugged || reading.plugged || chargedUnseen) pluggedMs += stepMs;
-      else [fallPercent, unpluggedMs] = [fallPercent + fall, unpluggedMs + stepMs];
+      // A rise during sleep is a charge or a gauge that recovered, so that time counts as neither.
+      const roseUnseen = fall < 0 && reading.measuredMs === 0;
+      if (previous.plugged || reading.plugged) pluggedMs += stepMs;
+      else if (!roseUnseen) [fallPercent, unpluggedMs] = [fallPercent + fall, unpluggedMs + stepMs];
     }
     previous = reading;
   }

@@ -25,10 +25,16 @@ export const VERDICT_COLORS = { reported: 'elevated', not_reported: 'normal', ca
 export const firstReport = ({ throttledAfterMs: at }: Recording, { t }: Locale) =>
   at === null ? null : { from: at, to: at, label: t('recordings.firstReport') };
 
-export function describeVerdict({ verdict, throttledAfterMs, stopped }: Recording, { t, duration }: Locale) {
+export function describeVerdict(
+  { verdict, throttledAfterMs, stopped, durationMs }: Recording,
+  { t, duration }: Locale,
+) {
+  const empty = verdict === 'cannot_tell' && durationMs === 0;
   return {
     title: t(`recordings.verdict.${verdict}`),
-    reason: t(`recordings.reason.${verdict}`, { time: duration(throttledAfterMs ?? 0) }),
+    reason: empty
+      ? t('findings.tooLittle')
+      : t(`recordings.reason.${verdict}`, { time: duration(throttledAfterMs ?? 0) }),
     ending: stopped === null || stopped === 'user' ? null : t(`recordings.stopped.${stopped}`),
   };
 }

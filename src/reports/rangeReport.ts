@@ -162,7 +162,7 @@ export function rangeReport(
     [
       [t('history.range'), duration(lengthMs)],
       [t('pdf.coverage'), `${coverage} (${countOfSamples(review.sampleCount, locale)})`],
-      ...timeFacts(audience),
+      ...timeFacts(audience, span),
     ],
     locale,
   );

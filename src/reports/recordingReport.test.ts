@@ -4,6 +4,7 @@ import { createLocale } from '@/i18n/locale';
 import { getAnalyses } from '@/recordings/analysis';
 import { getReadings, getRecordings } from '@/recordings/storedRecordings';
 import { aFile, importText, STARTED_AT } from '@/recordings/testing/files';
+import { DAY } from '@/time';
 import { paperFor } from './paper';
 import { recordingCsv } from './recordingCsv';
 import { recordingReport } from './recordingReport';
@@ -48,7 +49,18 @@ test('a recording’s PDF and CSV are in the owner’s unit, and its name stays 
 
 test('a recording that ended before its first reading claims nothing', async () => {
   const { html, text } = await exported(0);
+  expect(text).not.toContain('gave no thermal status');
   expect(text).toContain('Cannot tell if it throttled');
   expect(text).toContain('Battery used Not available');
   expect(html).not.toMatch(/<svg|NaN|undefined/);
+});
+
+test('the offset from UTC is that of the recording, not of the day it is printed', async () => {
+  const summerFrom = STARTED_AT + 100 * DAY;
+  const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function () {
+    return this >= summerFrom ? -120 : -60;
+  });
+  expect((await exported(20, undefined, { startedAt: summerFrom })).text).toContain('(UTC+02:00)');
+  expect((await exported(20, undefined, { startedAt: summerFrom - 1 })).text).toContain('(UTC+01:00 → UTC+02:00)');
+  offset.mockRestore();
 });

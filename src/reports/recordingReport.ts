@@ -29,8 +29,9 @@ export function recordingReport(analysis: Analysis, audience: Audience): Printab
   const figures = tracks.map(({ metric, series, stats }) =>
     figure(chartOf(metric, [series], locale), stats, frame, locale),
   );
+  const when = { from: recording.startedAt, to: recording.startedAt + recording.durationMs };
   return printable(audience, recording.name, locale.fullDateTime(recording.startedAt), [
-    columns(facts(deviceFacts(recording.device, locale), locale), facts(timeFacts(audience), locale)),
+    columns(facts(deviceFacts(recording.device, locale), locale), facts(timeFacts(audience, when), locale)),
     section(tinted(VERDICT_COLORS[recording.verdict], title), [
       html`<p>${reason}</p>`,
       ending !== null && html`<p>${ending}</p>`,

@@ -1,6 +1,7 @@
 import type { Paper, Printable } from '@/files/types';
 import type { Locale } from '@/i18n/locale';
 import type { Device } from '@/readings/types';
+import type { Span } from '@/time';
 import { lightColors, type ColorRole } from '@/ui/tokens';
 import { html, verbatim, type Content } from './html';
 import { styleSheet } from './style';
@@ -88,8 +89,9 @@ function utcOffset(at: number): string {
   return `UTC${minutes < 0 ? '−' : '+'}${twoDigits(Math.abs(minutes) / 60)}:${twoDigits(Math.abs(minutes) % 60)}`;
 }
 
-export function timeFacts({ locale: { t, fullDateTime }, timeZone, createdAt }: Audience): Fact[] {
-  const offset = utcOffset(createdAt);
+/** The offset is that of the span, which has two if the clocks changed in it. */
+export function timeFacts({ locale: { t, fullDateTime }, timeZone, createdAt }: Audience, { from, to }: Span): Fact[] {
+  const offset = [...new Set([from, to].map(utcOffset))].join(' → ');
   return [
     [t('pdf.timeZone'), isolated(timeZone ? `${timeZone} (${offset})` : offset)],
     [t('pdf.created'), fullDateTime(createdAt)],
