@@ -67,6 +67,7 @@ describe('a background run', () => {
     expect(result).toBe(BackgroundTaskResult.Success);
     const samples = await backgroundSamples(core);
     expect(samples).toMatchObject([{ coversMs: 4000, intervalMs: 30 * MINUTE, screenOn: false, batteryPercent: 82 }]);
+    expect(Math.abs(Date.now() - samples[0].bootedAt - (await core.sensor.read()).elapsedMs)).toBeLessThan(SECOND);
     expect(samples[0].cpuPeakPercent).toBeCloseTo(5, 1);
   });
 

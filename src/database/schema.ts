@@ -1,4 +1,5 @@
 import {
+  addColumns,
   createTable,
   schemaMigrations,
   unsafeExecuteSql,
@@ -15,12 +16,16 @@ export interface Schema {
 
 /** A new version needs its migration here, and its dump in testing/versions. */
 export const SCHEMA: Schema = {
-  version: 3,
+  version: 4,
   tables: [samples, alertRules, alertEvents, reports, recordings, recordedReadings],
   migrations: schemaMigrations({
     migrations: [
       { toVersion: 2, steps: [createTable(recordings.spec), createTable(recordedReadings.spec)] },
       { toVersion: 3, steps: [unsafeExecuteSql(BACKGROUND_INDEX)] },
+      {
+        toVersion: 4,
+        steps: [addColumns({ table: 'samples', columns: [{ name: 'booted_at', type: 'number', isOptional: true }] })],
+      },
     ],
   }),
 };

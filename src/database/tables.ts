@@ -35,6 +35,7 @@ export const samples = defineTable(
     origin: 'string',
     plug: 'string?',
     batteryHealth: 'string',
+    bootedAt: 'number?',
   },
   {
     // With time as its key the table is its own index, and a range is one sequential read.

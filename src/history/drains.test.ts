@@ -80,3 +80,12 @@ test('every rate is finite and never negative', () => {
     { seed: 6 },
   );
 });
+
+test.each([-2.05, -0.3, 3])('a clock moved by %d h leaves a steady 8 %%/h as it is', (hours) => {
+  const points = Array.from({ length: 32 }, (_, run) => {
+    const moved = run < 16 ? 0 : hours;
+    return at(run / 4 + moved, 100 - 2 * run, { bootedAt: moved * HOUR + run * 100 });
+  });
+  const drains = findDrains(points.sort((a, b) => a.takenAt - b.takenAt));
+  expect(drains.map(({ percentPerHour }) => percentPerHour)).toEqual([expect.closeTo(8), expect.closeTo(8)]);
+});

@@ -1,5 +1,5 @@
 import type { BatteryStatus, Plug } from '@/readings/types';
-import { HOUR, type Span } from '@/time';
+import { HOUR, MINUTE, type Span } from '@/time';
 
 /** What a drain needs of a stored Sample or of a Reading. */
 interface BatteryPoint {
@@ -12,6 +12,7 @@ interface BatteryPoint {
   batteryStatus?: BatteryStatus;
   charging?: boolean;
   batteryPeakTempC?: number | null;
+  bootedAt?: number | null;
 }
 
 /** One stretch on battery. */
@@ -30,8 +31,32 @@ type Level = BatteryPoint & { takenAt: number; batteryPercent: number };
 /** Doze can hold background runs back for a whole night. A longer silence is likely to hide a charge. */
 const LONGEST_SILENCE_MS = 12 * HOUR;
 
-/** The unplugged stretches of points given in the order they were taken. One point alone makes none. */
+/** The network corrects a clock by less. */
+const CLOCK_DRIFT_MS = MINUTE;
+/** How many settings of the clock can have dated the same hour. */
+const MAX_MINGLED = 8;
+
+/** The unplugged stretches of points given in order of time. One point alone makes none. */
 export function findDrains(points: readonly BatteryPoint[]): Drain[] {
+  return byClockSetting(points)
+    .flatMap(drainsOf)
+    .sort((a, b) => a.from - b.from);
+}
+
+/** After the clock is set back, new samples fall between old ones. No rate may span two settings, or a reboot. */
+function byClockSetting(points: readonly BatteryPoint[]): BatteryPoint[][] {
+  const runs: BatteryPoint[][] = [];
+  const isSameClock = (run: BatteryPoint[], { bootedAt }: BatteryPoint) =>
+    Math.abs((run.at(-1)!.bootedAt ?? 0) - (bootedAt ?? 0)) <= CLOCK_DRIFT_MS;
+  for (const point of points) {
+    const run = runs.slice(-MAX_MINGLED).findLast((one) => isSameClock(one, point));
+    if (run) run.push(point);
+    else runs.push([point]);
+  }
+  return runs;
+}
+
+function drainsOf(points: BatteryPoint[]): Drain[] {
   const drains: Drain[] = [];
   let stretch: Level[] = [];
   const close = () => {

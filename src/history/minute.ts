@@ -42,11 +42,13 @@ export function summarize(
   const all = <Field extends keyof Reading>(field: Field) =>
     known(readings, (reading) => reading[field]) as NonNullable<Reading[Field]>[];
   const last = <Field extends keyof Reading>(field: Field) => all(field).at(-1) ?? null;
+  const elapsedMs = readings.at(-1)?.elapsedMs ?? null;
   const plugs = all('plug');
   const healths = all('batteryHealth').filter((health) => health !== 'unknown');
 
   return {
     ...timing,
+    bootedAt: elapsedMs === null ? null : Math.round(timing.takenAt - elapsedMs),
     cpuPercent: mean(all('cpuPercent')),
     cpuPeakPercent: peak(all('cpuPercent')),
     cpuApproximate: readings.some(({ cpuPercent, cpuApproximate }) => cpuApproximate && cpuPercent !== null),

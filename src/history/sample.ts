@@ -9,6 +9,8 @@ export interface Sample {
   /** How long until the next sample was expected: a minute, or longer while the app is away. */
   intervalMs: number;
   origin: 'foreground' | 'background' | 'recording';
+  /** When the phone started, by the clock that gave `takenAt`. It moves when that clock is set. */
+  bootedAt: number | null;
 
   cpuPercent: number | null;
   cpuPeakPercent: number | null;

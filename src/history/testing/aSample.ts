@@ -1,4 +1,4 @@
-import { MINUTE } from '@/time';
+import { DAY, MINUTE } from '@/time';
 import type { Sample } from '../sample';
 
 export const SAMPLE_TIME = Date.UTC(2026, 2, 2, 12);
@@ -11,6 +11,7 @@ export function aSample(overrides: Partial<Sample> = {}): Sample {
     coversMs: MINUTE,
     intervalMs: MINUTE,
     origin: 'foreground',
+    bootedAt: SAMPLE_TIME - 100 * DAY,
     cpuPercent,
     cpuPeakPercent: cpuPercent,
     cpuApproximate: false,
