@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { saveSamples } from '@/history/samples';
 import { aBackgroundSample, someMinutes } from '@/history/testing/aSample';
 import { DAY, HOUR, MINUTE } from '@/time';
@@ -30,7 +32,8 @@ test('a quiet day says so, and what that rests on', async () => {
 });
 
 test('a hot spell two days ago shows in the week, and opens its graph at that time', async () => {
-  await startWith(someMinutes(20, NOW - 2 * DAY, () => ({ batteryTempC: 46, charging: true })));
+  const hot = someMinutes(20, NOW - 2 * DAY, () => ({ batteryTempC: 46, charging: true }));
+  await startWith([...hot, ...someMinutes(10, NOW - 2 * DAY + 10 * MINUTE)]);
   expect(screen.queryByTestId('finding-heat')).toBeNull();
   await press(screen.getByRole('radio', { name: '7 d' }));
   const finding = screen.getByTestId('finding-heat');
@@ -39,7 +42,10 @@ test('a hot spell two days ago shows in the week, and opens its graph at that ti
 
   await press(finding);
   expect(screen.getByTestId('moment')).toHaveTextContent(/Feb 28, 11:40 – 12:00/);
-  expect(screen.getByTestId('temperature-max')).toHaveTextContent(/46/);
+  expect(screen.getByTestId('temperature-min')).toHaveTextContent(/46/);
+  expect(screen.getByText(/^The figures are for the selected time/)).toBeOnTheScreen();
+  act(() => router.back());
+  expect(screen.getByTestId('tab-health')).toBeSelected();
 });
 
 test('a night on battery is told from two background samples', async () => {

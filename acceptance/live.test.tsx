@@ -32,7 +32,7 @@ test('acceptance 4: cores whose clock cannot be read each say "not available"', 
 test('acceptance 5: within 5 s of plugging in, the battery screen shows charging and the plug', async () => {
   await startApp({ url: '/battery' });
   expect(screen.getByTestId('battery-status')).toHaveTextContent(/Discharging/);
-  expect(screen.getByTestId('battery-plug')).toHaveTextContent(/None/);
+  expect(screen.getByTestId('battery-plug')).toHaveTextContent(/Not plugged in/);
   Object.assign(phone.battery, { status: 2, plugged: 2 });
   await pass(5000);
   expect(within(screen.getByTestId('battery-status')).getByText('Charging')).toBeOnTheScreen();
@@ -48,7 +48,7 @@ test('acceptance 8: 46 °C turns the tile red and takes 25 off the score', async
   expect(tile('temperature')).toHaveStyle({ backgroundColor: lightColors.highGround });
   fireEvent.press(screen.getByLabelText('Health score, 75, Fair'));
   await pass();
-  expect(screen.getByLabelText('Temperature, High: 46 °C is 45 °C or more, 25 points off')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Temperature, High: 46 °C (from 45 °C up), 25 points off')).toBeOnTheScreen();
 });
 
 test('a phone that exposes no CPU usage says so, and still lists its processor', async () => {

@@ -104,3 +104,16 @@ test.describe('on a touch screen', () => {
     await lift();
   });
 });
+
+test('an alert opens its graph in view, and Back returns to the list', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(['--demo'], '/history');
+  await expect(page.getByTestId('chart')).toBeVisible();
+  await page.getByRole('button', { name: 'Clear history' }).scrollIntoViewIfNeeded();
+  await page.getByTestId('tab-alerts').click();
+  await page.getByTestId('alert-event').first().click();
+  await expect(page.getByTestId('moment')).toBeInViewport();
+  await expect(page.getByRole('radio', { name: /^1\sh$/ })).toBeChecked();
+  await page.goBack();
+  await expect(page.getByTestId('tab-alerts')).toHaveAttribute('aria-selected', 'true');
+});

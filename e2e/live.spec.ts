@@ -31,7 +31,7 @@ test('acceptance 4: cores whose clock cannot be read each say "not available"', 
 
 test('acceptance 5: the battery screen shows charging and the plug at the next reading', async ({ page, replay }) => {
   await replay(aCapture([...times(4), ...times(20, { battery: { status: 2, plugged: 2 } })]), '/battery');
-  await expect(page.getByTestId('battery-plug')).toContainText('None');
+  await expect(page.getByTestId('battery-plug')).toContainText('Not plugged in');
   await page.waitForResponse(async (response) => /"plugged":2/.test(await response.text().catch(() => '')));
   await expect(page.getByTestId('battery-plug')).toContainText('USB', { timeout: 3000 });
   await expect(page.getByTestId('battery-status').getByText('Charging', { exact: true })).toBeVisible();

@@ -88,7 +88,7 @@ test('two samples from a phone with no CPU usage and markup in its name', async 
   });
   const { pages } = await report(0);
   expectText(pages[0], 'CPU Not available, so it is not counted', '4 of 5 measured');
-  expectText(pages[0], model, '(2 samples)', 'Too little data to tell', 'Load was not checked');
+  expectText(pages[0], model, '(2 samples)', 'Too little data to tell', 'Load with the screen off was not checked');
   expectText(
     pages[1],
     'CPU usage This device did not report it',

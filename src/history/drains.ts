@@ -26,6 +26,7 @@ export interface Drain extends Span {
   peakTempC: number | null;
 }
 
+type Filter = (point: BatteryPoint) => boolean;
 type Level = BatteryPoint & { takenAt: number; batteryPercent: number };
 
 /** Doze can hold background runs back for a whole night. A longer silence is likely to hide a charge. */
@@ -36,10 +37,10 @@ const CLOCK_DRIFT_MS = MINUTE;
 /** How many settings of the clock can have dated the same hour. */
 const MAX_MINGLED = 8;
 
-/** The unplugged stretches of points given in order of time. One point alone makes none. */
-export function findDrains(points: readonly BatteryPoint[]): Drain[] {
+/** The unplugged stretches of two points or more, given in order of time. A point that does not count ends one. */
+export function findDrains(points: readonly BatteryPoint[], counts: Filter = () => true): Drain[] {
   return byClockSetting(points)
-    .flatMap(drainsOf)
+    .flatMap((run) => drainsOf(run, counts))
     .sort((a, b) => a.from - b.from);
 }
 
@@ -56,7 +57,7 @@ function byClockSetting(points: readonly BatteryPoint[]): BatteryPoint[][] {
   return runs;
 }
 
-function drainsOf(points: BatteryPoint[]): Drain[] {
+function drainsOf(points: BatteryPoint[], counts: Filter): Drain[] {
   const drains: Drain[] = [];
   let stretch: Level[] = [];
   const close = () => {
@@ -65,7 +66,7 @@ function drainsOf(points: BatteryPoint[]): Drain[] {
     stretch = [];
   };
   for (const point of points) {
-    if (isPowered(point)) close();
+    if (isPowered(point) || !counts(point)) close();
     else if (hasLevel(point)) {
       const last = stretch.at(-1);
       if (last && !follows(last, point)) close();

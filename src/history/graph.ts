@@ -3,7 +3,7 @@ import type { Span } from '@/time';
 import type { Metric } from './metrics';
 import { rangeHolding, spanOf } from './ranges';
 import { countSamples } from './samples';
-import { getSeries, SCREEN_COLUMNS, type MetricHistory } from './series';
+import { getSeries, SCREEN_COLUMNS, type MetricHistory, type Stats } from './series';
 
 export interface GraphRequest {
   metrics: readonly Metric[];
@@ -17,7 +17,8 @@ export interface Graph {
   rangeMs: number;
   span: Span;
   moment: Span | null;
-  histories: (MetricHistory & { metric: Metric })[];
+  /** `selected` are the figures of the moment alone, if it has a length and samples. */
+  histories: (MetricHistory & { metric: Metric; selected: Stats | null })[];
   /** The whole history has fewer than two samples. */
   collecting: boolean;
   /** Whether the span has any sample, with a value for these metrics or without. */
@@ -36,7 +37,12 @@ export async function getGraph(store: Store, now: number, request: GraphRequest)
   const rangeMs = request.rangeMs ?? Math.min(usualRangeMs, rangeHolding(now - since));
   const span = spanOf(rangeMs, now, moment);
   const histories = await Promise.all(
-    metrics.map(async (metric) => ({ metric, ...(await getSeries(store, metric, span, SCREEN_COLUMNS)) })),
+    metrics.map(async (metric) => ({
+      metric,
+      ...(await getSeries(store, metric, span, SCREEN_COLUMNS)),
+      selected:
+        moment && moment.to > moment.from ? (await getSeries(store, metric, moment, SCREEN_COLUMNS)).stats : null,
+    })),
   );
   const sampled = histories.some(({ stats }) => stats) || (await countSamples(store, span)) > 0;
   return { rangeMs, span, moment, histories, collecting, sampled };

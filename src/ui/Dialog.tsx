@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,13 +19,20 @@ interface DialogProps {
   onCancel(): void;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered and its screen is in front. */
 export function Dialog({ title, message, children, confirm, cancelLabel, onCancel }: DialogProps) {
   const { t, rtl } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      visible={useIsFocused()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Direction rtl={rtl} style={[styles.dialog, { marginTop: top + space.l, marginBottom: bottom + space.l }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

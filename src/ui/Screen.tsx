@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -25,17 +25,23 @@ interface ScreenProps {
   actions?: ReactNode;
   /** False when the child is a list that scrolls itself. */
   scroll?: boolean;
+  /** What the top of the screen shows. When that changes, it scrolls there. */
+  subject?: string;
   children: ReactNode;
 }
 
 const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Screen({ title, tab, actions, scroll = true, children }: ScreenProps) {
+export function Screen({ title, tab, actions, scroll = true, subject, children }: ScreenProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A browser keeps covered screens in the page, where the keyboard could still reach them.
   const hidden = !useIsFocused() && Platform.OS === 'web';
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (subject !== undefined) scroller.current?.scrollTo({ y: 0 });
+  }, [subject]);
   return (
     <View style={[styles.screen, !tab && { paddingBottom: insets.bottom }, hidden && HIDDEN]}>
       <View style={[styles.header, tab && styles.tabHeader]}>
@@ -47,6 +53,7 @@ export function Screen({ title, tab, actions, scroll = true, children }: ScreenP
       </View>
       {scroll ? (
         <ScrollView
+          ref={scroller}
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

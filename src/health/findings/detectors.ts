@@ -1,18 +1,21 @@
+import { findDrains } from '@/history/drains';
 import type { Sample } from '@/history/sample';
 import { weightedMean, type WeighedSample } from '@/history/weights';
 import { THERMAL_LEVELS } from '@/readings/types';
 import { isThrottled } from '@/recordings/throttling';
-import { MINUTE } from '@/time';
+import { HOUR, MINUTE } from '@/time';
 import { BANDS, storageStatus } from '../status';
 import { evidenceOf, findSpells, highest, timeOf, type Spell } from './spells';
 import type { Companion, Finding } from './types';
 
 type Detector = (samples: WeighedSample[]) => Finding[];
 
-const LEAST_MS = { heat: 5 * MINUTE, load: 20 * MINUTE, memory: 10 * MINUTE };
+const LEAST_MS = { heat: 5 * MINUTE, load: 20 * MINUTE, drain: HOUR, memory: 10 * MINUTE };
 const LEAST_COMPANION_PERCENT = 10;
 /** Storage is filling when it lost this much: `bytes`, and one of the two shares. */
 const FILLING = { bytes: 1e9, ofTotal: 0.05, ofFree: 0.2 };
+/** Samples further apart than `spacingMs`, on average, say too little of what the screen did between them. */
+const DRAINING = { points: 15, percentPerHour: { elevated: 3, high: 6 }, spacingMs: HOUR };
 const SEVERE = THERMAL_LEVELS.indexOf('severe');
 
 const reaches = (value: number | null, limit: number) => value !== null && value >= limit;
@@ -74,6 +77,14 @@ const load: Detector = (samples) =>
       return { kind: 'load', severity: severityOf(meanPercent >= BANDS.load.high), meanPercent, ...evidenceOf(spell) };
     });
 
+const drain: Detector = (samples) =>
+  findDrains(samples, ({ screenOn }) => screenOn === false).flatMap((stretch) => {
+    const { from, to, fromPercent, toPercent, percentPerHour, sampleCount } = stretch;
+    const steep = fromPercent - toPercent >= DRAINING.points && percentPerHour >= DRAINING.percentPerHour.elevated;
+    if (!steep || to - from < LEAST_MS.drain || (to - from) / (sampleCount - 1) > DRAINING.spacingMs) return [];
+    return { kind: 'drain', severity: severityOf(percentPerHour >= DRAINING.percentPerHour.high), ...stretch };
+  });
+
 const isShortOfMemory = (sample: Sample) =>
   sample.lowMemory || reaches(ramPercent(sample.ramUsedBytes, sample), BANDS.load.high);
 
@@ -113,4 +124,4 @@ const storage: Detector = (samples) => {
 };
 
 /** Among findings of one severity, the kinds matter in this order. */
-export const DETECTORS = [heat, throttling, load, memory, storage];
+export const DETECTORS = [heat, throttling, load, drain, memory, storage];

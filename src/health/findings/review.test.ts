@@ -179,3 +179,21 @@ test('an exact figure with the screen on does not pass for a check of load with 
   const guessed = runs(90, () => ({ cpuPercent: 95, cpuApproximate: true }));
   expect(review([...guessed, ...someMinutes(1, SAMPLE_TIME + MINUTE)]).unchecked).toEqual(['load']);
 });
+
+describe('a night with the screen off', () => {
+  const night = (perRun, change = () => ({})) =>
+    runs(29, (index) => ({ batteryPercent: Math.round(100 - index * perRun), ...change(index) }));
+
+  test.each([
+    [1.5, 'high', 58],
+    [1, 'elevated', 72],
+  ])('that loses %d points a run is %s', (perRun, severity, toPercent) => {
+    expect(findingsOf(night(perRun))).toMatchObject([{ kind: 'drain', severity, fromPercent: 100, toPercent }]);
+  });
+
+  test('is no finding if the drain is slow, the screen was on now and then, or samples are few', () => {
+    expect(findingsOf(night(0.7))).toEqual([]);
+    expect(findingsOf(night(1.5, (index) => ({ screenOn: index % 6 === 0 })))).toEqual([]);
+    expect(findingsOf(night(1.5).filter((_, index) => index % 7 === 0))).toEqual([]);
+  });
+});

@@ -1,3 +1,4 @@
+import type { Drain } from '@/history/drains';
 import type { THERMAL_LEVELS } from '@/readings/types';
 import type { Span } from '@/time';
 
@@ -13,6 +14,7 @@ type Observation =
   | { kind: 'heat'; peakTempC: number; companions: { name: Companion; percentOfSamples: number }[] }
   | { kind: 'throttling'; worst: (typeof THERMAL_LEVELS)[number]; peakTempC: number | null }
   | { kind: 'load'; meanPercent: number }
+  | ({ kind: 'drain' } & Drain)
   | { kind: 'memory'; peakPercent: number | null; lowMemory: boolean }
   | { kind: 'storage'; fromBytes: number | null; freeBytes: number; freePercent: number };
 

@@ -1,3 +1,4 @@
+import { describeDrain } from '@/history/drainWords';
 import type { Locale } from '@/i18n/locale';
 import { describeSpan } from '@/ui/chart/timeLabels';
 import { BANDS } from '../status';
@@ -19,7 +20,8 @@ export function describeFinding(finding: Finding, locale: Locale) {
 export const countOfSamples = (count: number, { t, number }: Locale) =>
   t('findings.samples', { count, total: number(count) });
 
-function sentencesOf(finding: Finding, { t, percent, temperature, gigabytes }: Locale): (string | false)[] {
+function sentencesOf(finding: Finding, locale: Locale): (string | false)[] {
+  const { t, percent, temperature, gigabytes } = locale;
   const peakTemp = (celsius: number | null) =>
     celsius !== null && t('findings.peakTemp', { value: temperature(celsius) });
   switch (finding.kind) {
@@ -34,6 +36,10 @@ function sentencesOf(finding: Finding, { t, percent, temperature, gigabytes }: L
       return [t('findings.thermalStatus', { status: t(`thermal.${finding.worst}`) }), peakTemp(finding.peakTempC)];
     case 'load':
       return [t('findings.meanLoad', { value: percent(finding.meanPercent) })];
+    case 'drain': {
+      const { levels, rate } = describeDrain(finding, locale);
+      return [`${levels} · ${rate}`];
+    }
     case 'memory':
       return [
         finding.peakPercent !== null && t('findings.peakRam', { value: percent(finding.peakPercent) }),

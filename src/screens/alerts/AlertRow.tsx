@@ -32,7 +32,7 @@ export const AlertRow = memo(function AlertRow({ event, first, last }: AlertRowP
   return (
     <Touch
       testID="alert-event"
-      onPress={() => router.navigate(graphLink(event, clock.now()))}
+      onPress={() => router.navigate(graphLink(event))}
       style={[styles.row, first ? styles.first : styles.parted, last && styles.last]}
     >
       <Icon name={CHANNELS[channel].icon} color={channel} />

@@ -2,19 +2,17 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { graphLink, tappedAlert } from '@/alerts/graphLink';
 import { notifier } from '@/alerts/notifier';
-import { useCore } from '../useCore';
 
 /** Opens the graph of a tapped notification, including the one that started the app. */
 export function useAlertTaps() {
-  const { clock } = useCore();
   useEffect(
     () =>
       notifier.onTap((data) => {
         if (!tappedAlert.allows(data)) return;
         // Going to a tab from a screen above the tabs would stack a second set of them.
         if (router.canDismiss()) router.dismissAll();
-        router.navigate(graphLink(data, clock.now()));
+        router.navigate(graphLink(data));
       }),
-    [clock],
+    [],
   );
 }

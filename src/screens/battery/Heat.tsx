@@ -56,7 +56,8 @@ export function Heat() {
             label={t('metric.thermalStatus')}
             pick={({ thermalStatus }) => thermalStatus}
             format={(status) => t(`thermal.${status}`)}
-            isFault={(status) => THERMAL_LEVELS.indexOf(status) >= THERMAL_LEVELS.indexOf('moderate')}
+            isFault={(status) => THERMAL_LEVELS.indexOf(status) >= THERMAL_LEVELS.indexOf('severe')}
+            isElevated={(status) => status === 'moderate'}
           />
           <LiveFact
             label={t('battery.headroom')}

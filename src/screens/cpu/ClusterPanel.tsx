@@ -12,11 +12,12 @@ import { useLive } from '../useWatched';
 function CoreRow({ core, place }: { core: number; place: number }) {
   const locale = useLocale();
   const { t, percent, quantity, approximately } = locale;
-  const { clock, absence, load, usage } = useLive((live) => {
+  const { clock, absence, load, usage, exposed } = useLive((live) => {
     const { online, mhz, percent: busy, approximate = false } = live.reading?.cores[place] ?? {};
     return {
       clock: mhz == null ? null : quantity('megahertz', mhz),
       absence: online === false ? t('cpu.offline') : absenceWord(live, locale),
+      exposed: live.trail.at(-1)?.reading.cpuSource !== null,
       load: busy == null ? null : Math.round(busy),
       usage: busy == null ? null : approximately(percent(busy), approximate),
     };
@@ -38,19 +39,23 @@ function CoreRow({ core, place }: { core: number; place: number }) {
           </View>
         )}
       </View>
-      <Meter percent={load} color="cpu" height={4} />
+      {exposed && <Meter percent={load} color="cpu" height={4} />}
     </View>
   );
 }
 
 export function ClusterPanel({ cluster, device }: { cluster: Cluster; device: Device }) {
-  const range = clockRange(cluster, useLocale());
+  const locale = useLocale();
+  const range = clockRange(cluster, locale);
+  // Numbered as in History's graphs.
+  const number = device.clusters.length > 1 ? device.clusters.indexOf(cluster) + 1 : 0;
+  const name = [number > 0 && locale.t('cpu.cluster', { number }), cluster.name].filter(Boolean).join(' · ');
   return (
     <Panel>
-      {(cluster.name !== null || range !== null) && (
+      {(name !== '' || range !== null) && (
         <View accessible style={[styles.line, styles.heading]}>
           <Text variant="label" style={styles.name}>
-            {cluster.name}
+            {name}
           </Text>
           <Text variant="caption" color="muted">
             {range}

@@ -30,6 +30,7 @@ export function CpuScreen() {
   const { sensor } = useCore();
   const device = useWatched(() => sensor.device);
   const canBeApproximate = useLive(({ trail }) => trail.at(-1)?.reading.cpuSource === 'idle_counters');
+  const notExposed = useLive(({ trail }) => trail.at(-1)?.reading.cpuSource === null);
   return (
     <Screen title={t('metric.cpu')}>
       <Panel>
@@ -37,7 +38,7 @@ export function CpuScreen() {
           <UsageSource />
         </Hero>
       </Panel>
-      <MetricGraph metrics={['cpu']} />
+      {!notExposed && <MetricGraph metrics={['cpu']} />}
       {device && device.cores.length > 0 && (
         <Section title={t('cpu.cores')} note={canBeApproximate ? t('cpu.approximateNote') : undefined}>
           {clustersOf(device).map((cluster) => (

@@ -1,11 +1,31 @@
 import { router } from 'expo-router';
+import { RecordingService } from '@/monitor/recordingService';
 import { IconButton } from '@/ui/Button';
 import { Panel } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
 import { HealthCard } from '../health/HealthCard';
 import { RecorderPanel } from '../recordings/RecorderPanel';
+import { useService } from '../useCore';
+import { useWatched } from '../useWatched';
 import { StorageTile, Tile } from './Tile';
+
+const TILES = (
+  <Panel key="tiles">
+    <Tile channel="cpu" />
+    <Tile channel="ram" />
+    <Tile channel="temperature" />
+    <Tile channel="battery" />
+    <StorageTile />
+  </Panel>
+);
+const RECORDER = <RecorderPanel key="recorder" onOpenList={() => router.navigate('/recordings')} />;
+
+/** The readings come first, unless there is a recording to stop. */
+function Panels() {
+  const service = useService(RecordingService);
+  return useWatched(() => service.running !== null) ? [RECORDER, TILES] : [TILES, RECORDER];
+}
 
 export function DashboardScreen() {
   const { t } = useLocale();
@@ -19,14 +39,7 @@ export function DashboardScreen() {
   return (
     <Screen tab title={t('tabs.dashboard')} actions={actions}>
       <HealthCard onPress={() => router.navigate('/health')} />
-      <RecorderPanel onOpenList={() => router.navigate('/recordings')} />
-      <Panel>
-        <Tile channel="cpu" />
-        <Tile channel="ram" />
-        <Tile channel="temperature" />
-        <Tile channel="battery" />
-        <StorageTile />
-      </Panel>
+      <Panels />
     </Screen>
   );
 }

@@ -15,8 +15,10 @@ function Plots({ graph: { histories, span, moment } }: { graph: Graph }) {
   const locale = useLocale();
   const charts = useMemo(
     () =>
-      histories.flatMap(({ metric, series, stats }) =>
-        stats ? { ...chartOf(metric, [series], locale), figures: <Figures metric={metric} stats={stats} /> } : [],
+      histories.flatMap(({ metric, series, stats, selected }) =>
+        stats
+          ? { ...chartOf(metric, [series], locale), figures: <Figures metric={metric} stats={selected ?? stats} /> }
+          : [],
       ),
     [histories, locale],
   );
@@ -36,6 +38,7 @@ function Plots({ graph: { histories, span, moment } }: { graph: Graph }) {
           </View>
         ))}
       <Text testID="coverage" variant="caption" color="muted">
+        {histories.some(({ selected }) => selected) && `${locale.t('history.selectedFigures')} `}
         {locale.t('history.coverage', { percent: locale.quantity('percent', percent) })}
       </Text>
     </>

@@ -20,6 +20,7 @@ const KINDS: Record<Finding['kind'], { icon: IconName; metric: MetricId }> = {
   heat: { icon: 'fire', metric: 'temperature' },
   throttling: { icon: 'gauge', metric: 'thermal' },
   load: { icon: 'moon', metric: 'cpu' },
+  drain: { icon: 'battery-warning', metric: 'battery' },
   memory: { icon: 'memory', metric: 'ram' },
   storage: { icon: 'hard-drives', metric: 'storage' },
 };

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { reviewHistory } from '@/health/findings/review';
+import { leadingFindings, reviewHistory } from '@/health/findings/review';
 import { describeBasis, describeCalm } from '@/health/findings/words';
 import { findDrains } from '@/history/drains';
 import { getSamples } from '@/history/samples';
@@ -45,7 +45,7 @@ export function PastReview() {
         )}
         {past && (
           <>
-            <ShortList testID="findings" items={past.review.findings} Item={FindingRow}>
+            <ShortList testID="findings" items={past.review.findings} Item={FindingRow} pick={leadingFindings}>
               <EmptyState
                 icon={past.review.verdict === 'quiet' ? 'check-circle' : 'clock'}
                 {...describeCalm(past.review, locale)}

@@ -8,20 +8,28 @@ const FIRST = 4;
 interface ShortListProps<T> {
   items: T[];
   Item: ComponentType<{ item: T }>;
+  /** Chooses the few. By default, the first. */
+  pick?(items: T[], count: number): T[];
   /** Shown when there are no items. */
   children: ReactNode;
   testID: string;
 }
 
-/** The first few of a list, and the rest on request. */
-export function ShortList<T>({ items, Item, children, testID }: ShortListProps<T>) {
+/** A few of a list, and the rest on request. */
+export function ShortList<T>({
+  items,
+  Item,
+  pick = (all, count) => all.slice(0, count),
+  children,
+  testID,
+}: ShortListProps<T>) {
   const { t, number } = useLocale();
   const [open, setOpen] = useState(false);
   const isLong = items.length > FIRST + 1;
   return (
     <Panel testID={testID}>
       {items.length === 0 && children}
-      {(open || !isLong ? items : items.slice(0, FIRST)).map((item, index) => (
+      {(open || !isLong ? items : pick(items, FIRST)).map((item, index) => (
         <Item key={index} item={item} />
       ))}
       {isLong && (

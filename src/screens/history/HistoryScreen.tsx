@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { clockMetrics, METRICS, type Metric } from '@/history/metrics';
 import { DAY } from '@/time';
@@ -32,9 +33,11 @@ export function HistoryScreen() {
   const metric = metrics.find(({ id }) => id === metricId) ?? METRICS.cpu;
   const loaded = useGraph({ metrics: useMemo(() => [metric], [metric]), rangeMs, usualRangeMs: DAY, moment });
   const { graph } = loaded;
+  // The same link may be followed twice.
+  const arrived = useIsFocused() && moment !== null;
 
   return (
-    <Screen tab title={t('tabs.history')}>
+    <Screen tab title={t('tabs.history')} subject={`${metric.id} ${moment?.from} ${arrived}`}>
       <RangePicker value={rangeMs ?? graph?.rangeMs ?? null} onChange={(rangeMs) => change({ rangeMs })} />
       {moment && (
         <Panel testID="moment">

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { rangeAround } from '@/history/ranges';
-import type { Span } from '@/time';
+import { DAY, HOUR, type Span } from '@/time';
 import { useCore } from '../useCore';
 
 export interface HistoryView {
@@ -25,7 +25,8 @@ export function useHistoryView(): [HistoryView, (change: Partial<HistoryView>) =
   const linked = useMemo(() => {
     if (typeof metric !== 'string') return null;
     const moment = momentOf(from, to, clock.now());
-    return { metricId: metric, rangeMs: moment && rangeAround(moment), moment };
+    // Storage changes too slowly for an hour to show anything.
+    return { metricId: metric, rangeMs: moment && rangeAround(moment, metric === 'storage' ? DAY : HOUR), moment };
   }, [metric, from, to, clock]);
 
   const view = linked ?? chosen;

@@ -11,16 +11,19 @@ interface LiveFactProps<T> {
   format(value: T): string;
   /** Whether the value is a fault, to be shown in red. */
   isFault?(value: T): boolean;
+  /** Whether it is on its way to one, to be shown in amber. */
+  isElevated?(value: T): boolean;
   testID?: string;
 }
 
 /** One row that follows the live reading, and renders only when its own text changes. */
-export function LiveFact<T>({ label, pick, format, isFault, testID }: LiveFactProps<T>) {
+export function LiveFact<T>({ label, pick, format, isFault, isElevated, testID }: LiveFactProps<T>) {
   const locale = useLocale();
   const { text, color } = useLive((live) => {
     const value = live.reading && pick(live.reading);
     if (value === null || value === 'unknown') return { text: absenceWord(live, locale), color: 'muted' as const };
-    return { text: format(value), color: isFault?.(value) ? ('high' as const) : ('text' as const) };
+    const color = isFault?.(value) ? 'high' : isElevated?.(value) ? 'elevated' : 'text';
+    return { text: format(value), color } as const;
   });
   return <FactRow label={label} value={text} color={color} testID={testID} />;
 }

@@ -50,6 +50,9 @@ export function RecordingScreen() {
       <Panel padded style={{ backgroundColor, gap: space.xs }}>
         <Verdict large recording={recording} />
         <Text>{reason}</Text>
+        <Text variant="caption" color="muted">
+          {t('recordings.meaning')}
+        </Text>
       </Panel>
       {ending && <Banner kind={recording.stopped === 'limit' ? 'info' : 'warning'} text={ending} />}
       <Panel>

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertService } from '@/monitor/alertService';
 import { Icon } from '@/ui/Icon';
@@ -20,6 +20,8 @@ const TABS = [
 ] as const;
 
 const MOST_SHOWN_UNREAD = 99;
+/** Back leads from a graph to the finding or alert that opened it. A browser's history keeps every visit. */
+const BACK = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 const TabBar = observer(function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t, number } = useLocale();
@@ -66,7 +68,7 @@ const TabBar = observer(function TabBar({ state, navigation }: BottomTabBarProps
 
 export function TabsLayout() {
   useAlertTaps();
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return <Tabs backBehavior={BACK} tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
 }
 
 const useStyles = themedStyles((colors) => ({

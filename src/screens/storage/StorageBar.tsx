@@ -13,7 +13,7 @@ export function StorageBar({ color }: { color: ColorRole }) {
     if (free == null || total == null || storageFreePercent == null) return null;
     return {
       usedPercent: Math.round(100 - storageFreePercent),
-      caption: t('live.free', { free: gigabytes(free), total: gigabytes(total) }),
+      caption: t('live.usedAndFree', { used: gigabytes(total - free), free: gigabytes(free) }),
     };
   });
   return (

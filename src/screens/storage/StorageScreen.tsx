@@ -1,3 +1,4 @@
+import { DAY } from '@/time';
 import { Panel, Section } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { useLocale } from '@/ui/useLocale';
@@ -33,7 +34,7 @@ export function StorageScreen() {
           <LiveFact label={t('memory.total')} pick={(reading) => reading.storageTotalBytes} format={gigabytes} />
         </Panel>
       </Section>
-      <MetricGraph metrics={['storage']} />
+      <MetricGraph metrics={['storage']} usualRangeMs={7 * DAY} />
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export const batteryStatus = {
   not_charging: 'Not charging',
 } as const;
 
-export const plug = { ac: 'AC', usb: 'USB', wireless: 'Wireless', dock: 'Dock', none: 'None' } as const;
+export const plug = { ac: 'AC', usb: 'USB', wireless: 'Wireless', dock: 'Dock', none: 'Not plugged in' } as const;
 
 export const batteryHealth = {
   good: 'Good',

@@ -4,6 +4,7 @@ export const findings = {
     heat: 'Hot spell',
     throttling: 'Throttling reported',
     load: 'High load with the screen off',
+    drain: 'Battery drain with the screen off',
     memory: 'Memory pressure',
     storage: 'Storage filling up',
     storageLow: 'Storage almost full',

@@ -10,6 +10,7 @@ export const history = {
   peaks: 'Peaks',
   backToNow: 'Back to now',
   selected: 'Selected time',
+  selectedFigures: 'The figures are for the selected time.',
   coverage: 'Samples cover {{percent}} of this range.',
   summary: '{{name}}: from {{min}} to {{max}}',
   empty: 'Collecting data, check back in a few minutes.',
