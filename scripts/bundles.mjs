@@ -52,7 +52,7 @@ export function buildHost() {
 export function buildWeb() {
   const rootFiles = fs.readdirSync(ROOT).filter((name) => /^(index\.|\.env|(?!jest).*\.js(on)?$)/.test(name));
   const settings = Object.entries(process.env).filter(([name]) => BUILD_SETTING.test(name));
-  return buildIfStale({ output: 'web', inputs: ['assets', 'public', ...rootFiles], settings }, (folder) => {
+  return buildIfStale({ output: 'web', inputs: ['assets', ...rootFiles], settings }, (folder) => {
     say('Building the app. This happens once after each change and takes a minute or two…');
     // Built aside, so that a failed build leaves the last good one in place.
     const draft = `${folder}-draft`;
@@ -60,8 +60,6 @@ export function buildWeb() {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
     if (!exported) fail('The app could not be built: see the messages above.');
-    // Not by way of public/, which Expo would copy into the Android app too.
-    fs.copyFileSync(inProject('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), join(draft, 'canvaskit.wasm'));
     fs.rmSync(folder, { recursive: true, force: true });
     fs.renameSync(draft, folder);
   });

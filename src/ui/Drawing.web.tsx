@@ -6,8 +6,11 @@ import { useEffect, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { drawWithPen, type DrawingProps } from './pen';
 
+// As an asset its name holds a hash, so the browser keeps it and its compiled code.
+const WASM_URL: string = require('canvaskit-wasm/bin/full/canvaskit.wasm');
+
 // Numbers show while the WebAssembly is still on its way.
-const loadingSkia = LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(
+const loadingSkia = LoadSkiaWeb({ locateFile: () => WASM_URL }).then(
   // The package declares the same types twice, and their enums do not mix.
   () => JsiSkApi(CanvasKit) as unknown as typeof Skia,
 );
