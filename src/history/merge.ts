@@ -34,10 +34,12 @@ export function mergeSamples(stored: StoredTiming[], fresh: Sample[]) {
   const all: Timing[] = [];
   const freshAt = new Map<number, Sample>();
   const storedAt = new Map<number, StoredTiming>();
+  let next = 0;
 
   function passStoredUpTo(time: number) {
-    for (let sample; (sample = stored[storedAt.size]) && sample.takenAt <= time; all.push(sample)) {
+    for (let sample = stored[next]; sample && sample.takenAt <= time; sample = stored[++next]) {
       storedAt.set(all.length, sample);
+      all.push(sample);
     }
   }
 
@@ -45,7 +47,7 @@ export function mergeSamples(stored: StoredTiming[], fresh: Sample[]) {
     passStoredUpTo(sample.takenAt);
     let reach = all.length;
     while ((all[reach - 1]?.takenAt ?? -Infinity) >= startOf(sample)) reach--;
-    if (isDouble(sample, [...all.slice(reach), ...stored.slice(storedAt.size, storedAt.size + 1)])) continue;
+    if (isDouble(sample, [...all.slice(reach), ...stored.slice(next, next + 1)])) continue;
     freshAt.set(all.length, sample);
     all.push(sample);
   }

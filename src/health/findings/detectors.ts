@@ -15,7 +15,7 @@ const LEAST_COMPANION_PERCENT = 10;
 /** Storage is filling when it lost this much: `bytes`, and one of the two shares. */
 const FILLING = { bytes: 1e9, ofTotal: 0.05, ofFree: 0.2 };
 /** Samples further apart than `spacingMs`, on average, say too little of what the screen did between them. */
-const DRAINING = { points: 15, percentPerHour: { elevated: 3, high: 6 }, spacingMs: HOUR };
+const DRAINING = { points: 15, percentPerHour: { elevated: 3, high: 6 }, spacingMs: 90 * MINUTE };
 const SEVERE = THERMAL_LEVELS.indexOf('severe');
 
 const reaches = (value: number | null, limit: number) => value !== null && value >= limit;

@@ -191,6 +191,10 @@ describe('a night with the screen off', () => {
     expect(findingsOf(night(perRun))).toMatchObject([{ kind: 'drain', severity, fromPercent: 100, toPercent }]);
   });
 
+  test('is found from hourly runs that come late', () => {
+    expect(findingsOf(night(1.5).filter((_, index) => index % 5 === 0))).toMatchObject([{ kind: 'drain' }]);
+  });
+
   test('is no finding if the drain is slow, the screen was on now and then, or samples are few', () => {
     expect(findingsOf(night(0.7))).toEqual([]);
     expect(findingsOf(night(1.5, (index) => ({ screenOn: index % 6 === 0 })))).toEqual([]);
