@@ -11,6 +11,8 @@ export function askingStore(schemaSql: string): Store {
   const session = {
     query: async (sql: string, args = []) => ask([sql, args], () => prepare(sql).all(bound(args))),
     execute: async (sql: string, args = []) => ask([sql, args], () => prepare(sql).run(bound(args)).changes),
+    // The scenario stores no value under any key.
+    getValue: async () => undefined,
   };
   type Work = (given: typeof session) => unknown;
   const store = {
