@@ -42,6 +42,7 @@ test('a hot spell two days ago shows in the week, and opens its graph at that ti
 
   await press(finding);
   expect(screen.getByTestId('moment')).toHaveTextContent(/Feb 28, 11:40 – 12:00/);
+  expect(screen.getByTestId('temperature-max')).toHaveTextContent(/46/);
   expect(screen.getByTestId('temperature-min')).toHaveTextContent(/46/);
   expect(screen.getByText(/^The figures are for the selected time/)).toBeOnTheScreen();
   act(() => router.back());

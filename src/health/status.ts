@@ -1,4 +1,4 @@
-import type { BatteryHealth } from '@/readings/types';
+import { THERMAL_LEVELS, type BatteryHealth } from '@/readings/types';
 
 export type Status = 'normal' | 'elevated' | 'high';
 
@@ -29,6 +29,11 @@ export function temperatureStatus(tempC: number | null): Status | null;
 export function temperatureStatus(tempC: number | null) {
   return inBand(tempC, BANDS.temperature);
 }
+
+const THERMAL_BAND = { elevated: THERMAL_LEVELS.indexOf('moderate'), high: THERMAL_LEVELS.indexOf('severe') };
+
+/** Of a place in `THERMAL_LEVELS`. */
+export const thermalLevelStatus = (level: number) => inBand(level, THERMAL_BAND)!;
 
 /** Low storage is `high`: there is no band between. */
 export function storageStatus(freePercent: number): Status;

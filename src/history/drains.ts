@@ -1,5 +1,6 @@
 import type { BatteryStatus, Plug } from '@/readings/types';
-import { HOUR, MINUTE, type Span } from '@/time';
+import { HOUR, type Span } from '@/time';
+import { CLOCK_DRIFT_MS } from './sample';
 
 /** What a drain needs of a stored Sample or of a Reading. */
 interface BatteryPoint {
@@ -32,8 +33,6 @@ type Level = BatteryPoint & { takenAt: number; batteryPercent: number };
 /** Doze can hold background runs back for a whole night. A longer silence is likely to hide a charge. */
 const LONGEST_SILENCE_MS = 12 * HOUR;
 
-/** The network corrects a clock by less. */
-const CLOCK_DRIFT_MS = MINUTE;
 /** How many settings of the clock can have dated the same hour. */
 const MAX_MINGLED = 8;
 

@@ -1,10 +1,10 @@
 import type { Session } from '@/database/session';
-import { DAY, MINUTE } from '@/time';
+import { DAY } from '@/time';
+import { CLOCK_DRIFT_MS } from './sample';
 
 const RETENTION_MS = 7 * DAY;
 /** Only the wall clock spans a reboot. A leap longer than this is taken for a wrong clock, not a phone in a drawer. */
 const MAX_TIME_OFF_MS = 30 * DAY;
-const CLOCK_DRIFT_MS = MINUTE;
 const KEY = 'retention';
 
 export interface Moment {

@@ -1,4 +1,8 @@
 import type { BatteryHealth, Plug, ThermalStatus } from '@/readings/types';
+import { MINUTE } from '@/time';
+
+/** A wall clock that moves by more than this was set. The network corrects one by less. */
+export const CLOCK_DRIFT_MS = MINUTE;
 
 /** One stored stretch of readings: a minute in front or in a recording, or one background run. */
 export interface Sample {

@@ -37,13 +37,18 @@ const aliased = (fields: readonly string[]) => fields.map((field) => `${columnNa
 /** The fields of a JSON object named `value`. Rows cross to SQLite's thread as one text, not value by value. */
 const unpacked = (fields: readonly string[]) => fields.map((field) => `value ->> '${field}'`).join();
 
-/** Newest first. */
-export async function getRecordings(store: Store): Promise<Recording[]> {
+async function selectRecordings(store: Store, clauses: string): Promise<Recording[]> {
   const rows = await store.query<Omit<Recording, 'device'> & { device: string }>(
-    `select id, name, ${aliased(RECORDING_FIELDS)} from recordings where _status != 'deleted' order by started_at desc`,
+    `select id, name, ${aliased(RECORDING_FIELDS)} from recordings where _status != 'deleted' ${clauses}`,
   );
   return rows.map((row) => ({ ...row, device: JSON.parse(row.device) }));
 }
+
+/** Newest first. */
+export const getRecordings = (store: Store) => selectRecordings(store, 'order by started_at desc');
+
+export const getLastFinished = async (store: Store) =>
+  (await selectRecordings(store, 'and stopped is not null order by started_at desc limit 1')).at(0);
 
 export async function getReadings(store: Store, id: string): Promise<RecordedReading[]> {
   const rows = await store.query<Omit<RecordedReading, 'coreMHz'> & { coreMHz: string }>(

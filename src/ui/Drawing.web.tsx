@@ -6,7 +6,7 @@ import { useEffect, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { drawWithPen, type DrawingProps } from './pen';
 
-// As an asset its name holds a hash, so the browser keeps it and its compiled code.
+// As an asset its name holds a hash, so the browser keeps it.
 const WASM_URL: string = require('canvaskit-wasm/bin/full/canvaskit.wasm');
 
 // Numbers show while the WebAssembly is still on its way.

@@ -4,7 +4,7 @@ import { weightedMean, type WeighedSample } from '@/history/weights';
 import { THERMAL_LEVELS } from '@/readings/types';
 import { isThrottled } from '@/recordings/throttling';
 import { HOUR, MINUTE } from '@/time';
-import { BANDS, storageStatus } from '../status';
+import { BANDS, storageStatus, thermalLevelStatus } from '../status';
 import { evidenceOf, findSpells, highest, timeOf, type Spell } from './spells';
 import type { Companion, Finding } from './types';
 
@@ -16,7 +16,6 @@ const LEAST_COMPANION_PERCENT = 10;
 const FILLING = { bytes: 1e9, ofTotal: 0.05, ofFree: 0.2 };
 /** Samples further apart than `spacingMs`, on average, say too little of what the screen did between them. */
 const DRAINING = { points: 15, percentPerHour: { elevated: 3, high: 6 }, spacingMs: 90 * MINUTE };
-const SEVERE = THERMAL_LEVELS.indexOf('severe');
 
 const reaches = (value: number | null, limit: number) => value !== null && value >= limit;
 const severityOf = (high: boolean) => (high ? 'high' : 'elevated');
@@ -62,7 +61,7 @@ const throttling: Detector = (samples) =>
     const level = highest(spell, thermalLevelOf)!;
     return {
       kind: 'throttling',
-      severity: severityOf(level >= SEVERE),
+      severity: severityOf(thermalLevelStatus(level) === 'high'),
       worst: THERMAL_LEVELS[level]!,
       peakTempC: highest(spell, peakTempOf),
       ...evidenceOf(spell),

@@ -1,3 +1,4 @@
+import { batteryStatus } from '@/health/status';
 import { Banner } from '@/ui/Banner';
 import { Panel, Section } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
@@ -29,7 +30,7 @@ function Power() {
         label={t('metric.batteryHealth')}
         pick={(reading) => reading.batteryHealth}
         format={(health) => t(`batteryHealth.${health}`)}
-        isFault={(health) => health !== 'good'}
+        statusOf={batteryStatus}
       />
       <LiveFact label={t('metric.voltage')} pick={({ voltageV }) => voltageV} format={(v) => quantity('volts', v, 2)} />
       <LiveFact

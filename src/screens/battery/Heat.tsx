@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { thermalLevelStatus } from '@/health/status';
 import { THERMAL_LEVELS } from '@/readings/types';
 import { Button } from '@/ui/Button';
 import { Panel, Section } from '@/ui/Panel';
@@ -56,14 +57,13 @@ export function Heat() {
             label={t('metric.thermalStatus')}
             pick={({ thermalStatus }) => thermalStatus}
             format={(status) => t(`thermal.${status}`)}
-            isFault={(status) => THERMAL_LEVELS.indexOf(status) >= THERMAL_LEVELS.indexOf('severe')}
-            isElevated={(status) => status === 'moderate'}
+            statusOf={(status) => thermalLevelStatus(THERMAL_LEVELS.indexOf(status))}
           />
           <LiveFact
             label={t('battery.headroom')}
             pick={({ thermalHeadroom }) => thermalHeadroom}
             format={(share) => percent(share * 100)}
-            isFault={(share) => share >= 1}
+            statusOf={(share) => (share >= 1 ? 'high' : 'normal')}
           />
         </Panel>
       </Section>

@@ -9,15 +9,14 @@ import { clockRange } from '../device/facts';
 import { absenceWord } from '../live/channels';
 import { useLive } from '../useWatched';
 
-function CoreRow({ core, place }: { core: number; place: number }) {
+function CoreRow({ core, place, hasUsage }: { core: number; place: number; hasUsage: boolean }) {
   const locale = useLocale();
   const { t, percent, quantity, approximately } = locale;
-  const { clock, absence, load, usage, exposed } = useLive((live) => {
+  const { clock, absence, load, usage } = useLive((live) => {
     const { online, mhz, percent: busy, approximate = false } = live.reading?.cores[place] ?? {};
     return {
       clock: mhz == null ? null : quantity('megahertz', mhz),
       absence: online === false ? t('cpu.offline') : absenceWord(live, locale),
-      exposed: live.trail.at(-1)?.reading.cpuSource !== null,
       load: busy == null ? null : Math.round(busy),
       usage: busy == null ? null : approximately(percent(busy), approximate),
     };
@@ -39,12 +38,12 @@ function CoreRow({ core, place }: { core: number; place: number }) {
           </View>
         )}
       </View>
-      {exposed && <Meter percent={load} color="cpu" height={4} />}
+      {hasUsage && <Meter percent={load} color="cpu" height={4} />}
     </View>
   );
 }
 
-export function ClusterPanel({ cluster, device }: { cluster: Cluster; device: Device }) {
+export function ClusterPanel({ cluster, device, hasUsage }: { cluster: Cluster; device: Device; hasUsage: boolean }) {
   const locale = useLocale();
   const range = clockRange(cluster, locale);
   // Numbered as in History's graphs.
@@ -64,7 +63,7 @@ export function ClusterPanel({ cluster, device }: { cluster: Cluster; device: De
       )}
       <View style={styles.cores}>
         {cluster.cores.map((core) => (
-          <CoreRow key={core} core={core} place={device.cores.indexOf(core)} />
+          <CoreRow key={core} core={core} place={device.cores.indexOf(core)} hasUsage={hasUsage} />
         ))}
       </View>
     </Panel>

@@ -29,8 +29,8 @@ export function CpuScreen() {
   const { t } = locale;
   const { sensor } = useCore();
   const device = useWatched(() => sensor.device);
-  const canBeApproximate = useLive(({ trail }) => trail.at(-1)?.reading.cpuSource === 'idle_counters');
-  const notExposed = useLive(({ trail }) => trail.at(-1)?.reading.cpuSource === null);
+  const source = useLive(({ trail }) => trail.at(-1)?.reading.cpuSource);
+  const hasUsage = source !== null;
   return (
     <Screen title={t('metric.cpu')}>
       <Panel>
@@ -38,11 +38,11 @@ export function CpuScreen() {
           <UsageSource />
         </Hero>
       </Panel>
-      {!notExposed && <MetricGraph metrics={['cpu']} />}
+      {hasUsage && <MetricGraph metrics={['cpu']} />}
       {device && device.cores.length > 0 && (
-        <Section title={t('cpu.cores')} note={canBeApproximate ? t('cpu.approximateNote') : undefined}>
+        <Section title={t('cpu.cores')} note={source === 'idle_counters' ? t('cpu.approximateNote') : undefined}>
           {clustersOf(device).map((cluster) => (
-            <ClusterPanel key={cluster.cores[0]} cluster={cluster} device={device} />
+            <ClusterPanel key={cluster.cores[0]} cluster={cluster} device={device} hasUsage={hasUsage} />
           ))}
         </Section>
       )}

@@ -1,3 +1,4 @@
+import type { Status } from '@/health/status';
 import type { Reading } from '@/readings/types';
 import { FactRow } from '@/ui/Row';
 import { useLocale } from '@/ui/useLocale';
@@ -9,21 +10,19 @@ interface LiveFactProps<T> {
   /** Null and 'unknown' read "Not available". */
   pick(reading: Reading): T | null | 'unknown';
   format(value: T): string;
-  /** Whether the value is a fault, to be shown in red. */
-  isFault?(value: T): boolean;
-  /** Whether it is on its way to one, to be shown in amber. */
-  isElevated?(value: T): boolean;
+  /** An elevated or high value takes that colour. */
+  statusOf?(value: NoInfer<T>): Status | null;
   testID?: string;
 }
 
 /** One row that follows the live reading, and renders only when its own text changes. */
-export function LiveFact<T>({ label, pick, format, isFault, isElevated, testID }: LiveFactProps<T>) {
+export function LiveFact<T>({ label, pick, format, statusOf, testID }: LiveFactProps<T>) {
   const locale = useLocale();
   const { text, color } = useLive((live) => {
     const value = live.reading && pick(live.reading);
     if (value === null || value === 'unknown') return { text: absenceWord(live, locale), color: 'muted' as const };
-    const color = isFault?.(value) ? 'high' : isElevated?.(value) ? 'elevated' : 'text';
-    return { text: format(value), color } as const;
+    const status = statusOf?.(value) ?? 'normal';
+    return { text: format(value), color: status === 'normal' ? 'text' : status } as const;
   });
   return <FactRow label={label} value={text} color={color} testID={testID} />;
 }

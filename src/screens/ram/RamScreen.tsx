@@ -36,7 +36,7 @@ export function RamScreen() {
             label={t('memory.lowMemory')}
             pick={(reading) => reading.lowMemory}
             format={(low) => t(low ? 'memory.yes' : 'memory.no')}
-            isFault={(low) => low}
+            statusOf={(low) => (low ? 'high' : 'normal')}
           />
         </Panel>
       </Section>

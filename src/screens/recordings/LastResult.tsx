@@ -1,12 +1,12 @@
 import type { Core } from '@/monitor/core';
-import { getRecordings } from '@/recordings/storedRecordings';
+import { getLastFinished } from '@/recordings/storedRecordings';
 import { describeRecording } from '@/recordings/wording';
 import { Text } from '@/ui/Text';
 import { useLocale } from '@/ui/useLocale';
 import { useStored } from '../useStored';
 import { Verdict } from './Verdict';
 
-const getLast = async ({ store }: Core) => (await getRecordings(store)).find(({ stopped }) => stopped);
+const getLast = ({ store }: Core) => getLastFinished(store);
 
 /** A recording usually ends behind another app, so its verdict meets the owner on their return. */
 export function LastResult() {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { thermalLevelStatus } from '@/health/status';
 import { THERMAL_LEVELS } from '@/readings/types';
 import type { Analysis } from '@/recordings/analysis';
 import { levelFacts } from '@/recordings/wording';
@@ -8,8 +9,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useLocale } from '@/ui/useLocale';
 
-const MODERATE = THERMAL_LEVELS.indexOf('moderate');
-const colorOf = (level: number) => (level < MODERATE ? 'temperature' : level === MODERATE ? 'elevated' : 'high');
+const COLORS = { normal: 'temperature', elevated: 'elevated', high: 'high' } as const;
 
 /** The time at each thermal status, as a share of the recording. */
 export function Levels({ analysis }: { analysis: Analysis }) {
@@ -25,7 +25,10 @@ export function Levels({ analysis }: { analysis: Analysis }) {
               <Text color="muted">{label}</Text>
               <Text variant="label">{time}</Text>
             </View>
-            <Meter color={colorOf(level)} percent={(100 * analysis.levelsMs[level]!) / analysis.recording.durationMs} />
+            <Meter
+              color={COLORS[thermalLevelStatus(level)]}
+              percent={(100 * analysis.levelsMs[level]!) / analysis.recording.durationMs}
+            />
           </View>
         ))}
       </Panel>
